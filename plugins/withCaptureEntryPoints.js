@@ -1,0 +1,3 @@
+module.exports = function withCaptureEntryPoints(config) {
+  return config;
+};
