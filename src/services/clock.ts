@@ -1,0 +1,5 @@
+import type { Timestamp } from '@/domain/dates';
+
+export interface Clock {
+  getTime(): Timestamp;
+}

@@ -1,0 +1,24 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileSharing } from '../fileSharing';
+
+export function createDeviceFileSharing(): FileSharing {
+  return {
+    async shareFile({ name, mimeType, writeContent }) {
+      // The receiving app may read the file after the sheet closes, so it is removed only by the next share.
+      const directory = new Directory(Paths.cache, 'shared');
+      if (directory.exists) directory.delete();
+
+      const file = new File(directory, name);
+      file.create({ intermediates: true });
+      const handle = file.open();
+      try {
+        await writeContent((chunk) => handle.writeBytes(chunk));
+      } finally {
+        handle.close();
+      }
+      await shareAsync(file.uri, { mimeType, dialogTitle: name });
+    },
+  };
+}

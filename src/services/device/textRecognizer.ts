@@ -1,0 +1,5 @@
+import type { TextRecognizer } from '../textRecognizer';
+
+export function createDeviceTextRecognizer(): TextRecognizer {
+  return {};
+}

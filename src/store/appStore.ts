@@ -1,0 +1,116 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { toIsoDate, type IsoDate } from '@/domain/dates';
+import type { Change } from '@/domain/ledger/changes';
+import { applyChange } from '@/domain/sync/envelope';
+import type { Services } from '@/services/services';
+
+import { getEnvelope, PREFERENCES_KEY, serializeValue } from './persistence/layout';
+import { createEmptyData, listStoredKeys, type StoredData } from './persistence/loadStoredData';
+import {
+  applyShardWrites,
+  planShardWrites,
+  type EnvelopeWrite,
+  type ShardWrite,
+} from './persistence/shardWrites';
+import type { Preferences } from './preferences';
+
+export interface AppState extends StoredData {
+  today: IsoDate;
+}
+
+/** Restores the records that a commit changed. */
+export type Undo = () => Promise<unknown>;
+
+export type StoreServices = Pick<Services, 'clock' | 'createId' | 'storage'>;
+
+/**
+ * The books in memory and on disk. Writes run one at a time, each planned against the latest state, and reach
+ * memory only after storage accepts them. A write that fails rejects.
+ */
+export interface AppStore extends Pick<StoreApi<AppState>, 'getState' | 'getInitialState' | 'subscribe'> {
+  services: StoreServices;
+  /** Writes the user's changes, in the order of their collections. */
+  commit(planChanges: (state: AppState) => readonly Change[]): Promise<Undo>;
+  /** Writes versions that already have their change ids, for sync and restore. */
+  writeEnvelopes(planWrites: (state: AppState) => readonly EnvelopeWrite[]): Promise<void>;
+  updatePreferences(values: Partial<Preferences>): Promise<void>;
+  /** Removes every stored key of the app. */
+  erase(): Promise<void>;
+  refreshToday(): void;
+}
+
+export function createAppStore(services: StoreServices, data: StoredData): AppStore {
+  const { clock, createId, storage } = services;
+  const { getState, getInitialState, setState, subscribe } = createStore<AppState>(() => ({
+    ...data,
+    today: toIsoDate(clock.getTime()),
+  }));
+  let queueTail: Promise<unknown> = Promise.resolve();
+
+  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = queueTail.then(task);
+    // The caller receives the rejection through `result`; the queue continues.
+    queueTail = result.catch(() => undefined);
+    return result;
+  }
+
+  async function storeEnvelopes(writes: readonly EnvelopeWrite[]): Promise<void> {
+    const completedWrites: ShardWrite[] = [];
+    try {
+      for (const shardWrite of planShardWrites(getState().shards, writes)) {
+        await storage.setItem(shardWrite.key, serializeValue(shardWrite.shard));
+        completedWrites.push(shardWrite);
+      }
+    } finally {
+      // After a failure, memory must still match storage.
+      if (completedWrites.length > 0) setState(applyShardWrites(getState(), completedWrites));
+    }
+  }
+
+  function commit(planChanges: (state: AppState) => readonly Change[]): Promise<Undo> {
+    return enqueue(async () => {
+      const state = getState();
+      const changes = planChanges(state);
+      const now = clock.getTime();
+      await storeEnvelopes(
+        changes.map((change) => {
+          const { collection, id } = change;
+          return {
+            collection,
+            id,
+            envelope: applyChange(getEnvelope(state.shards, collection, id), change, now, createId),
+          };
+        }),
+      );
+      const inverseChanges = changes
+        .map(({ collection, id }) => ({ collection, id, record: state.books[collection].get(id) ?? null }))
+        .reverse();
+      return () => commit(() => inverseChanges);
+    });
+  }
+
+  return {
+    getState,
+    getInitialState,
+    subscribe,
+    services,
+    commit,
+    writeEnvelopes: (planWrites) => enqueue(() => storeEnvelopes(planWrites(getState()))),
+    updatePreferences: (values) =>
+      enqueue(async () => {
+        const preferences = { ...getState().preferences, ...values };
+        await storage.setItem(PREFERENCES_KEY, serializeValue(preferences));
+        setState({ preferences });
+      }),
+    erase: () =>
+      enqueue(async () => {
+        await storage.multiRemove(await listStoredKeys(storage));
+        setState(createEmptyData());
+      }),
+    refreshToday() {
+      const today = toIsoDate(clock.getTime());
+      if (today !== getState().today) setState({ today });
+    },
+  };
+}
