@@ -1,0 +1,8 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+
+export function Logo({ size }: { size: number }): ReactElement {
+  return (
+    <Image source={require('../../assets/logo.png')} style={{ width: size, height: size }} alt="Milepenny" />
+  );
+}

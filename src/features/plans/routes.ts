@@ -1,0 +1,13 @@
+import type { ScreenTable } from '@/navigation/screenTable';
+
+export type PlansRoutes = {
+  /** `draftIds` are the drafts that the expense limit held back. `text` is a voice link's phrase. */
+  Paywall: {
+    reason: 'expenses' | 'voice' | 'export' | 'suggestions' | 'upgrade';
+    draftIds?: string[];
+    text?: string;
+  };
+  Subscription: undefined;
+};
+
+export const plansScreens = {} as ScreenTable<PlansRoutes>;

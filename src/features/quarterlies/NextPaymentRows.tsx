@@ -1,0 +1,3 @@
+export function NextPaymentRows(_props: { payments: unknown[] }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useNextPayments(): unknown[] {
+  return [];
+}

@@ -1,0 +1,4 @@
+/** Edits the form's `receiptId`. */
+export function ReceiptField(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReceiptPreview(_props: { receiptId: string }): null {
+  return null;
+}
