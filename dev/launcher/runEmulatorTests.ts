@@ -1,0 +1,5 @@
+import { spawnSync } from 'node:child_process';
+
+process.exitCode =
+  spawnSync('npx', ['jest', '--selectProjects', 'emulator', '--passWithNoTests'], { stdio: 'inherit' })
+    .status ?? 1;
