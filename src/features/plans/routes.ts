@@ -1,5 +1,8 @@
 import type { ScreenTable } from '@/navigation/screenTable';
 
+import { PaywallScreen } from './PaywallScreen';
+import { SubscriptionScreen } from './SubscriptionScreen';
+
 export type PlansRoutes = {
   /** `draftIds` are the drafts that the expense limit held back. `text` is a voice link's phrase. */
   Paywall: {
@@ -10,4 +13,7 @@ export type PlansRoutes = {
   Subscription: undefined;
 };
 
-export const plansScreens = {} as ScreenTable<PlansRoutes>;
+export const plansScreens: ScreenTable<PlansRoutes> = {
+  Paywall: { component: PaywallScreen, isModal: true },
+  Subscription: { component: SubscriptionScreen },
+};
