@@ -1,13 +1,15 @@
 // Supplies each jurisdiction's depreciation rules from the books.
-import { listYearsWithEntries, type Books } from '../../ledger/books';
+import type { Books } from '../../ledger/books';
 import { getProfile } from '../../ledger/profile';
 import { getYearTotals, type YearTotals } from '../../ledger/yearTotals';
 import { sumBy, type Cents } from '../../money';
+import { findFirstBooksYear } from '../booksCoverage';
 import { getPersonalFacts } from '../personalFacts';
 import { getNearestRates } from '../rates';
 import { CALIFORNIA_SECTION_179 } from '../rates/californiaConstants';
 import type { Jurisdiction } from '../rates/types';
 import { getWages } from '../taxInput';
+import { isConversionPending } from './conversion';
 import { computeSchedules, type AssetSchedule } from './schedules';
 
 export type DepreciationSchedules = Record<Jurisdiction, AssetSchedule[]>;
@@ -21,7 +23,10 @@ export function computeBooksDepreciation(
   totals: YearTotals,
   operatingProfitCents: Cents,
 ): DepreciationSchedules {
-  const firstBooksYear = Math.min(totals.year, ...listYearsWithEntries(books));
+  const assets = [...books.assets.values()].filter((asset) => !isConversionPending(books, asset.id));
+  const firstBooksYear = findFirstBooksYear(books) ?? totals.year;
+  const isFilingSeparately = (year: number): boolean =>
+    getProfile(books.profile, year).filingStatus === 'married_filing_separately';
 
   function getBusinessIncome(year: number, jurisdiction: Jurisdiction): Cents {
     if (year < firstBooksYear || year > totals.year) return Infinity;
@@ -38,12 +43,14 @@ export function computeBooksDepreciation(
   }
 
   return {
-    federal: computeSchedules(books.assets.values(), {
+    federal: computeSchedules(assets, {
+      isFilingSeparately,
       getSection179Limits: (year) => getNearestRates(year).federal.section179.value,
       usesBonus: (year) => getProfile(books.profile, year).usesBonusDepreciation,
       getBusinessIncome: (year) => getBusinessIncome(year, 'federal'),
     }),
-    california: computeSchedules(books.assets.values(), {
+    california: computeSchedules(assets, {
+      isFilingSeparately,
       getSection179Limits: () => CALIFORNIA_SECTION_179.value,
       usesBonus: () => false,
       getBusinessIncome: (year) => getBusinessIncome(year, 'california'),

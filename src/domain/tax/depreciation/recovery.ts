@@ -1,7 +1,8 @@
 // Spreads one asset's depreciable basis over its recovery period (Publication 946, chapter 4).
 import { getMonthIndex, getYear, type IsoDate } from '../../dates';
 import type { Asset } from '../../ledger/records';
-import { allocateCents, applyRatio, type Cents } from '../../money';
+import { memoizeByIdentity } from '../../memoize';
+import { allocateCents, applyRatio, sumBy, type Cents } from '../../money';
 import { MACRS_PERCENTS, type Convention } from '../rates/depreciationTables';
 
 const HALF_MONTHS_PER_YEAR = 24;
@@ -29,8 +30,13 @@ function listYearWeights(asset: Asset, convention: Convention): readonly number[
   return [firstYearWeight, ...fullYearWeights, HALF_MONTHS_PER_YEAR - firstYearWeight];
 }
 
-/** Returns the deduction for each tax year, starting with the year placed in service. */
-export function listRecoveryAmounts(asset: Asset, basisCents: Cents, convention: Convention): Cents[] {
+/** Returns the percent of the depreciable basis for one tax year, before any retirement. */
+export function getRecoveryPercent(asset: Asset, convention: Convention, yearIndex: number): number {
+  const weights = listYearWeights(asset, convention);
+  return Math.round((100_000 * (weights[yearIndex] ?? 0)) / sumBy(weights, (weight) => weight)) / 1000;
+}
+
+function computeRecoveryAmounts(asset: Asset, basisCents: Cents, convention: Convention): Cents[] {
   const amounts = allocateCents(basisCents, listYearWeights(asset, convention));
   if (!asset.retiredOn) return amounts;
 
@@ -48,4 +54,18 @@ export function listRecoveryAmounts(asset: Asset, basisCents: Cents, convention:
     ...amounts.slice(0, retirementIndex),
     applyRatio(retirementYearCents, Math.min(heldHalfMonths, coveredHalfMonths), coveredHalfMonths),
   ];
+}
+
+const getAmountsCache = memoizeByIdentity((_asset: Asset) => new Map<string, Cents[]>());
+
+/**
+ * Returns the deduction for each tax year, starting with the year placed in service. The result is cached,
+ * because every change to the books recomputes each schedule for several years.
+ */
+export function listRecoveryAmounts(asset: Asset, basisCents: Cents, convention: Convention): Cents[] {
+  const cache = getAmountsCache(asset);
+  const cacheKey = `${basisCents} ${convention}`;
+  const amounts = cache.get(cacheKey) ?? computeRecoveryAmounts(asset, basisCents, convention);
+  cache.set(cacheKey, amounts);
+  return amounts;
 }

@@ -7,6 +7,7 @@ import type { Section179Limits } from '../rates/types';
 
 export interface DepreciationRules {
   getSection179Limits: (year: number) => Section179Limits;
+  isFilingSeparately: (year: number) => boolean;
   usesBonus: (year: number) => boolean;
   /** Active business income and wages before any depreciation. `Infinity` lifts the income limit. */
   getBusinessIncome: (year: number) => Cents;
@@ -27,70 +28,111 @@ export interface AssetSchedule extends AssetPlan {
   years: DepreciationYear[];
 }
 
-const MAX_RECOVERY_SPAN_YEARS = 21;
+/** A schedule that may still have rows to append. */
+interface OpenSchedule {
+  schedule: AssetSchedule;
+  serviceYear: number;
+  unusedElectionCents: Cents;
+}
+
+/** Bounds a Section 179 carryover that never meets enough income. */
+const MAX_CARRYOVER_YEARS = 100;
 
 function compareOldestFirst(left: Asset, right: Asset): number {
-  return `${left.placedInService}${left.id}` < `${right.placedInService}${right.id}` ? -1 : 1;
+  if (left.placedInService === right.placedInService) return left.id < right.id ? -1 : 1;
+  return left.placedInService < right.placedInService ? -1 : 1;
 }
 
-function getRegularAndBonus(plan: AssetPlan, year: number): { regularCents: Cents; bonusCents: Cents } {
-  const yearIndex = year - getYear(plan.asset.placedInService);
-  return {
-    regularCents: plan.recoveryAmounts[yearIndex] ?? 0,
-    bonusCents: yearIndex === 0 ? plan.bonusCents : 0,
-  };
+function groupByServiceYear(assets: readonly Asset[]): Map<number, Asset[]> {
+  const vintages = new Map<number, Asset[]>();
+  for (const asset of assets) {
+    const year = getYear(asset.placedInService);
+    if (!vintages.has(year)) vintages.set(year, []);
+    vintages.get(year)?.push(asset);
+  }
+  return vintages;
 }
 
-function getUnusedElection(schedule: AssetSchedule, year: number): Cents {
+function getRegularAmount({ schedule, serviceYear }: OpenSchedule, year: number): Cents {
+  return schedule.recoveryAmounts[year - serviceYear] ?? 0;
+}
+
+function getBonusAmount({ schedule, serviceYear }: OpenSchedule, year: number): Cents {
+  return year === serviceYear ? schedule.bonusCents : 0;
+}
+
+/** After a retirement the unused election returns to the asset's basis, which only a sale uses. */
+function getAvailableElection({ schedule, unusedElectionCents }: OpenSchedule, year: number): Cents {
   const { retiredOn } = schedule.asset;
-  // After a retirement the unused election returns to the asset's basis, which only a sale uses.
-  if (retiredOn && getYear(retiredOn) <= year) return 0;
-  return schedule.electedCents - sumBy(schedule.years, (row) => row.section179Cents);
+  return retiredOn && getYear(retiredOn) <= year ? 0 : unusedElectionCents;
 }
 
-/** Appends `year` to each schedule. Section 179 goes to the oldest election first. */
-function appendYear(
-  schedules: AssetSchedule[],
-  year: number,
-  dollarLimitCents: Cents,
-  rules: DepreciationRules,
-): void {
-  const otherDepreciationCents = sumBy(schedules, (schedule) => {
-    const { regularCents, bonusCents } = getRegularAndBonus(schedule, year);
-    return regularCents + bonusCents;
-  });
-  const hasElection = schedules.some((schedule) => getUnusedElection(schedule, year) > 0);
-  const incomeLimitCents = hasElection
-    ? Math.max(0, rules.getBusinessIncome(year) - otherDepreciationCents)
-    : 0;
+function computeIncomeLimit(openSchedules: OpenSchedule[], year: number, rules: DepreciationRules): Cents {
+  if (openSchedules.every((open) => open.unusedElectionCents === 0)) return 0;
+  const otherDepreciationCents = sumBy(
+    openSchedules,
+    (open) => getRegularAmount(open, year) + getBonusAmount(open, year),
+  );
+  return Math.max(0, rules.getBusinessIncome(year) - otherDepreciationCents);
+}
 
-  let allowanceCents = Math.min(dollarLimitCents, incomeLimitCents);
-  for (const schedule of schedules) {
-    const unusedCents = getUnusedElection(schedule, year);
-    const section179Cents = Math.min(unusedCents, allowanceCents);
+/** Appends `year` to each schedule. `section179LimitCents` goes to the oldest election first. */
+function appendYear(openSchedules: OpenSchedule[], year: number, section179LimitCents: Cents): void {
+  let allowanceCents = section179LimitCents;
+  for (const open of openSchedules) {
+    const availableCents = getAvailableElection(open, year);
+    const section179Cents = Math.min(availableCents, allowanceCents);
+    const carryoverCents = availableCents - section179Cents;
     allowanceCents -= section179Cents;
-    const { regularCents, bonusCents } = getRegularAndBonus(schedule, year);
+    open.unusedElectionCents = carryoverCents;
+
+    const regularCents = getRegularAmount(open, year);
+    const bonusCents = getBonusAmount(open, year);
     const totalCents = section179Cents + bonusCents + regularCents;
-    const carryoverCents = unusedCents - section179Cents;
     if (totalCents > 0 || carryoverCents > 0) {
-      schedule.years.push({ year, section179Cents, bonusCents, regularCents, totalCents, carryoverCents });
+      open.schedule.years.push({
+        year,
+        section179Cents,
+        bonusCents,
+        regularCents,
+        totalCents,
+        carryoverCents,
+      });
     }
   }
 }
 
+function continuesAfter({ schedule, serviceYear, unusedElectionCents }: OpenSchedule, year: number): boolean {
+  const elapsedYearCount = year - serviceYear + 1;
+  return elapsedYearCount < (unusedElectionCents > 0 ? MAX_CARRYOVER_YEARS : schedule.recoveryAmounts.length);
+}
+
 /** Returns the whole schedule of every depreciable asset, oldest first. */
 export function computeSchedules(assets: Iterable<Asset>, rules: DepreciationRules): AssetSchedule[] {
-  const sortedAssets = [...assets].filter(isDepreciable).sort(compareOldestFirst);
-  const serviceYears = sortedAssets.map((asset) => getYear(asset.placedInService));
-  const lastYear = Math.max(...serviceYears) + MAX_RECOVERY_SPAN_YEARS;
-
+  const vintages = groupByServiceYear([...assets].filter(isDepreciable).sort(compareOldestFirst));
+  const lastServiceYear = Math.max(...vintages.keys());
   const schedules: AssetSchedule[] = [];
-  for (let year = Math.min(...serviceYears); year <= lastYear; year += 1) {
-    const vintage = sortedAssets.filter((asset) => getYear(asset.placedInService) === year);
-    const dollarLimitCents = computeDollarLimit(vintage, rules.getSection179Limits(year));
-    const plans = planVintage(vintage, dollarLimitCents, rules.usesBonus(year));
-    schedules.push(...plans.map((plan) => ({ ...plan, years: [] })));
-    appendYear(schedules, year, dollarLimitCents, rules);
+  let openSchedules: OpenSchedule[] = [];
+
+  for (
+    let year = Math.min(...vintages.keys());
+    year <= lastServiceYear || openSchedules.length > 0;
+    year += 1
+  ) {
+    const vintage = vintages.get(year) ?? [];
+    const limits = rules.getSection179Limits(year);
+    const dollarLimitCents = computeDollarLimit(vintage, limits, rules.isFilingSeparately(year));
+    for (const plan of planVintage(vintage, dollarLimitCents, rules.usesBonus(year))) {
+      const schedule = { ...plan, years: [] };
+      schedules.push(schedule);
+      openSchedules.push({ schedule, serviceYear: year, unusedElectionCents: plan.electedCents });
+    }
+    appendYear(
+      openSchedules,
+      year,
+      Math.min(dollarLimitCents, computeIncomeLimit(openSchedules, year, rules)),
+    );
+    openSchedules = openSchedules.filter((open) => continuesAfter(open, year));
   }
   return schedules;
 }

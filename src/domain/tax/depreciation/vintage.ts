@@ -7,6 +7,8 @@ import { BONUS_DEPRECIATION, type Convention } from '../rates/depreciationTables
 import { DEPRECIATION_TESTS } from '../rates/federalConstants';
 import type { Section179Limits } from '../rates/types';
 
+const SEPARATE_FILER_LIMIT_PERCENT = 50;
+
 export interface AssetPlan {
   asset: Asset;
   businessBasisCents: Cents;
@@ -31,10 +33,16 @@ export function isDepreciable(asset: Asset): boolean {
   return !asset.retiredOn || getYear(asset.retiredOn) > getYear(asset.placedInService);
 }
 
-export function computeDollarLimit(vintage: readonly Asset[], limits: Section179Limits): Cents {
+/** Spouses who file separately share one limit, by default half each. */
+export function computeDollarLimit(
+  vintage: readonly Asset[],
+  limits: Section179Limits,
+  isFilingSeparately: boolean,
+): Cents {
   const eligibleCostCents = sumBy(vintage.filter(isSection179Eligible), getBusinessBasis);
   const reductionCents = Math.max(0, eligibleCostCents - convertDollarsToCents(limits.phaseOutThreshold));
-  return Math.max(0, convertDollarsToCents(limits.dollarLimit) - reductionCents);
+  const limitCents = Math.max(0, convertDollarsToCents(limits.dollarLimit) - reductionCents);
+  return isFilingSeparately ? applyPercent(limitCents, SEPARATE_FILER_LIMIT_PERCENT) : limitCents;
 }
 
 function getRequestedElection(asset: Asset): Cents {
@@ -42,7 +50,7 @@ function getRequestedElection(asset: Asset): Cents {
   return Math.min(asset.s179Cents, getBusinessBasis(asset));
 }
 
-function getBonusPercent(asset: Asset): number {
+export function getBonusPercent(asset: Pick<Asset, 'placedInService'>): number {
   return (
     BONUS_DEPRECIATION.value.find((row) => row.placedInServiceFrom <= asset.placedInService)?.percent ?? 0
   );

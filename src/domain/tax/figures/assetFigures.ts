@@ -1,0 +1,92 @@
+import { omitZeroAmounts, type Figure, type Step } from './figure';
+import { getYear } from '../../dates';
+import { formatMoney, joinDetails } from '../../format';
+import { sumBy } from '../../money';
+import { getRecoveryPercent } from '../depreciation/recovery';
+import { findDepreciationYear, type AssetSchedule, type DepreciationYear } from '../depreciation/schedules';
+import { getBonusPercent } from '../depreciation/vintage';
+import { JURISDICTION_LABELS } from '../quarterlies/installments';
+import { getNearestRates } from '../rates';
+import { CALIFORNIA_NO_BONUS_SOURCE, CALIFORNIA_SECTION_179 } from '../rates/californiaConstants';
+import { BONUS_DEPRECIATION, MACRS_PERCENTS } from '../rates/depreciationTables';
+import { DEPRECIATION_TESTS } from '../rates/federalConstants';
+import type { Jurisdiction, Source } from '../rates/types';
+
+function listSources({ asset, bonusCents }: AssetSchedule, jurisdiction: Jurisdiction): Source[] {
+  const isFederal = jurisdiction === 'federal';
+  const section179 = isFederal
+    ? getNearestRates(getYear(asset.placedInService)).federal.section179
+    : CALIFORNIA_SECTION_179;
+  return [
+    MACRS_PERCENTS.source,
+    DEPRECIATION_TESTS.source,
+    ...(asset.method === 'S179' ? [section179.source] : []),
+    ...(bonusCents > 0 ? [BONUS_DEPRECIATION.source] : []),
+    ...(isFederal ? [] : [CALIFORNIA_NO_BONUS_SOURCE]),
+  ];
+}
+
+function explainSchedule({ asset, businessBasisCents, convention }: AssetSchedule): string {
+  const basis = `The business share is ${formatMoney(businessBasisCents)}: ${asset.businessUsePct}% of ${formatMoney(asset.costCents)}.`;
+  const { midQuarterFourthQuarterPercentMustExceed } = DEPRECIATION_TESTS.value;
+  return convention === 'halfYear'
+    ? `${basis} The first year counts as half a year.`
+    : `${basis} Over ${midQuarterFourthQuarterPercentMustExceed}% of that year’s purchases came after September, so each counts from the middle of its quarter.`;
+}
+
+function listYearSteps(schedule: AssetSchedule, row: DepreciationYear): Step[] {
+  const { asset, convention, electedCents, bonusCents } = schedule;
+  const bonusBasisCents = schedule.businessBasisCents - electedCents;
+  const percent = getRecoveryPercent(asset, convention, row.year - getYear(asset.placedInService));
+  const section179Step = {
+    label: 'Section 179',
+    detail: joinDetails(
+      `${formatMoney(electedCents)} elected`,
+      electedCents < asset.s179Cents && 'reduced by the yearly limit',
+      row.carryoverCents > 0 && `${formatMoney(row.carryoverCents)} waits for a year with more income`,
+    ),
+    amountCents: row.section179Cents,
+  };
+  return [
+    ...(row.section179Cents + row.carryoverCents > 0 ? [section179Step] : []),
+    ...omitZeroAmounts([
+      {
+        label: 'Bonus depreciation',
+        detail: `${formatMoney(bonusBasisCents)} × ${getBonusPercent(asset)}%`,
+        amountCents: row.bonusCents,
+      },
+      {
+        label: asset.method === 'SL' ? 'Straight line' : 'MACRS',
+        detail: joinDetails(
+          `${formatMoney(bonusBasisCents - bonusCents)} × ${percent}%`,
+          asset.retiredOn !== null && getYear(asset.retiredOn) === row.year && 'prorated in the year retired',
+        ),
+        amountCents: row.regularCents,
+      },
+    ]),
+  ];
+}
+
+export function describeAssetYear(schedule: AssetSchedule, jurisdiction: Jurisdiction, year: number): Figure {
+  const row = findDepreciationYear(schedule, year);
+  return {
+    label: `${JURISDICTION_LABELS[jurisdiction]} deduction for ${year}`,
+    caption: row?.carryoverCents
+      ? `${formatMoney(row.carryoverCents)} waits for a year with more income`
+      : undefined,
+    amountCents: row?.totalCents ?? 0,
+    explanation: explainSchedule(schedule),
+    steps: row ? listYearSteps(schedule, row) : [],
+    sources: listSources(schedule, jurisdiction),
+  };
+}
+
+export function describeAssetLifetime(schedule: AssetSchedule, jurisdiction: Jurisdiction): Figure {
+  return {
+    label: `${JURISDICTION_LABELS[jurisdiction]} total`,
+    amountCents: sumBy(schedule.years, (row) => row.totalCents),
+    explanation: explainSchedule(schedule),
+    steps: schedule.years.map((row) => ({ label: String(row.year), amountCents: row.totalCents })),
+    sources: listSources(schedule, jurisdiction),
+  };
+}
