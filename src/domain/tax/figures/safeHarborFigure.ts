@@ -1,7 +1,10 @@
 import { negateCents, omitZeroAmounts, type Figure, type Step } from './figure';
 import { formatMoney, formatShortMoney, joinDetails } from '../../format';
+import type { Cents } from '../../money';
 import { JURISDICTION_LABELS, type PaymentPlan } from '../quarterlies/installments';
 import { ESTIMATED_TAX_RULES } from '../quarterlies/safeHarbor';
+import { getRates } from '../rates';
+import type { Source } from '../rates/types';
 
 /** Names the rule that set the required amount, such as "110% of your 2025 tax". */
 export function describeWinningRule({ year, jurisdiction, safeHarbor }: PaymentPlan): string {
@@ -15,12 +18,17 @@ export function describeWinningRule({ year, jurisdiction, safeHarbor }: PaymentP
   }
 }
 
-function listPriorYearSteps({ year, safeHarbor: { priorYear, priorYearOption } }: PaymentPlan): Step[] {
+function describeOrigin({ year, safeHarbor }: PaymentPlan): string {
+  return safeHarbor.priorYear.origin === 'entered' ? 'as you entered it' : `from your ${year - 1} books`;
+}
+
+function listPriorYearSteps(plan: PaymentPlan): Step[] {
+  const { priorYear, priorYearOption } = plan.safeHarbor;
   if (!priorYearOption || !('taxCents' in priorYear)) return [];
   const step = {
-    label: `${priorYearOption.percent}% of your ${year - 1} tax`,
+    label: `${priorYearOption.percent}% of your ${plan.year - 1} tax`,
     detail: joinDetails(
-      `${formatMoney(priorYear.taxCents)}, ${priorYear.origin === 'entered' ? 'as you entered it' : `from your ${year - 1} books`}`,
+      `${formatMoney(priorYear.taxCents)}, ${describeOrigin(plan)}`,
       priorYear.agiCents === null
         ? 'Add that year’s AGI to see if 100% is enough'
         : `AGI ${formatMoney(priorYear.agiCents)}`,
@@ -43,26 +51,59 @@ function explainRule({ year, jurisdiction, safeHarbor }: PaymentPlan): string {
   return `${purpose} It is the smaller of these two amounts, minus withholding.`;
 }
 
-export function describeSafeHarbor(plan: PaymentPlan): Figure {
+/** The tax for the full year, less withholding. */
+export function listNetTaxSteps({ year, jurisdiction, safeHarbor: { current } }: PaymentPlan): Step[] {
+  return [
+    { label: `${JURISDICTION_LABELS[jurisdiction]} tax for ${year}`, amountCents: current.taxCents },
+    ...listWithholdingSteps(current.withholdingCents),
+  ];
+}
+
+function listWithholdingSteps(withholdingCents: Cents): Step[] {
+  return omitZeroAmounts([{ label: 'Withholding', amountCents: negateCents(withholdingCents) }]);
+}
+
+function listFloorSteps(plan: PaymentPlan): Step[] {
+  const { current, priorYear, floorCents } = plan.safeHarbor;
+  const isCurrentYearBelowFloor = current.taxCents - current.withholdingCents < floorCents;
+  if (isCurrentYearBelowFloor || !('taxCents' in priorYear)) return listNetTaxSteps(plan);
+  return [
+    { label: `Your ${plan.year - 1} tax`, detail: describeOrigin(plan), amountCents: priorYear.taxCents },
+    ...listWithholdingSteps(priorYear.withholdingCents),
+  ];
+}
+
+function listComparisonSteps(plan: PaymentPlan): Step[] {
   const { year, jurisdiction, safeHarbor } = plan;
-  const rule = ESTIMATED_TAX_RULES[jurisdiction];
-  const percent = rule.value.currentYearPercent;
+  const percent = ESTIMATED_TAX_RULES[jurisdiction].value.currentYearPercent;
+  return [
+    {
+      label: `${percent}% of your ${year} tax`,
+      detail: `${formatMoney(safeHarbor.current.taxCents)} for the full year × ${percent}%`,
+      amountCents: safeHarbor.currentYearCents,
+    },
+    ...listPriorYearSteps(plan),
+    ...listWithholdingSteps(safeHarbor.current.withholdingCents),
+  ];
+}
+
+/** Includes the tax brackets when they are provisional, which makes every amount of the plan provisional. */
+export function listPlanSources({ year, jurisdiction }: PaymentPlan): Source[] {
+  const bracketSource = getRates(year)[jurisdiction].brackets.source;
+  return [
+    ESTIMATED_TAX_RULES[jurisdiction].source,
+    ...(bracketSource.provisionalReason ? [bracketSource] : []),
+  ];
+}
+
+export function describeSafeHarbor(plan: PaymentPlan): Figure {
+  const { rule, requiredCents } = plan.safeHarbor;
   return {
-    label: `${JURISDICTION_LABELS[jurisdiction]} safe harbor`,
-    caption: describeWinningRule(plan),
-    amountCents: safeHarbor.requiredCents,
+    label: `${JURISDICTION_LABELS[plan.jurisdiction]} safe harbor`,
+    caption: joinDetails(describeWinningRule(plan), rule === 'priorYear' && describeOrigin(plan)),
+    amountCents: requiredCents,
     explanation: explainRule(plan),
-    steps: [
-      {
-        label: `${percent}% of your ${year} tax`,
-        detail: `${formatMoney(safeHarbor.current.taxCents)} for the full year × ${percent}%`,
-        amountCents: safeHarbor.currentYearCents,
-      },
-      ...listPriorYearSteps(plan),
-      ...omitZeroAmounts([
-        { label: 'Withholding', amountCents: negateCents(safeHarbor.current.withholdingCents) },
-      ]),
-    ],
-    sources: [rule.source],
+    steps: rule === 'belowFloor' ? listFloorSteps(plan) : listComparisonSteps(plan),
+    sources: listPlanSources(plan),
   };
 }

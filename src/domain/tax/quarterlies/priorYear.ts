@@ -1,11 +1,13 @@
-import { getMonthIndex, type IsoDate } from '../../dates';
+import type { IsoDate } from '../../dates';
 import { listYearsWithEntries, type Books } from '../../ledger/books';
 import { getProfile } from '../../ledger/profile';
 import type { TaxProfile } from '../../ledger/records';
 import type { Cents } from '../../money';
+import { startsAfterMarch } from '../booksCoverage';
 import type { TaxEstimate } from '../estimateTax';
 import type { Jurisdiction } from '../rates/types';
-import { getYearEstimate } from '../yearEstimate';
+import { getWages } from '../taxInput';
+import { getYearEstimate, type YearEstimate } from '../yearEstimate';
 
 export interface AnnualFigures {
   taxCents: Cents;
@@ -16,11 +18,9 @@ export interface AnnualFigures {
 export type PriorYear =
   /** `entered` is the user's own figure; `computed` is the app's figure from the previous year's books. */
   | { origin: 'entered' | 'computed'; taxCents: Cents; agiCents: Cents | null; withholdingCents: Cents }
-  /** The previous year's books start after March, and the user has not said whether they are complete. */
+  /** The previous year's books may be partial, and the user has not said whether they are complete. */
   | { origin: 'unconfirmed'; computedTaxCents: Cents; firstEntryDate: IsoDate }
   | { origin: 'unknown' };
-
-const APRIL_MONTH_INDEX = 3;
 
 /** Returns null for California when the filer is not a resident. */
 export function getAnnualFigures(
@@ -44,6 +44,12 @@ export function getAnnualFigures(
   };
 }
 
+/** Partial books understate the prior-year tax, and a safe harbor based on it would not prevent a penalty. */
+function mayBePartial(prior: YearEstimate, currentProfile: TaxProfile): boolean {
+  const lacksWages = getWages(currentProfile) > 0 && getWages(prior.profile) === 0;
+  return startsAfterMarch(prior.totals) || prior.totals.incomeCents === 0 || lacksWages;
+}
+
 function computeFromBooks(books: Books, year: number, jurisdiction: Jurisdiction, today: IsoDate): PriorYear {
   const priorYear = year - 1;
   const prior = listYearsWithEntries(books).includes(priorYear)
@@ -53,9 +59,9 @@ function computeFromBooks(books: Books, year: number, jurisdiction: Jurisdiction
   const firstEntryDate = prior?.totals.firstEntryDate;
   if (!figures || !firstEntryDate) return { origin: 'unknown' };
 
-  const { arePriorYearBooksComplete } = getProfile(books.profile, year);
-  const startsByMarch = getMonthIndex(firstEntryDate) < APRIL_MONTH_INDEX;
-  if (startsByMarch || arePriorYearBooksComplete) return { origin: 'computed', ...figures };
+  const profile = getProfile(books.profile, year);
+  const { arePriorYearBooksComplete } = profile;
+  if (arePriorYearBooksComplete || !mayBePartial(prior, profile)) return { origin: 'computed', ...figures };
   if (arePriorYearBooksComplete === false) return { origin: 'unknown' };
   return { origin: 'unconfirmed', computedTaxCents: figures.taxCents, firstEntryDate };
 }
