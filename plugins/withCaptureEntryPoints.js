@@ -1,3 +1,0 @@
-module.exports = function withCaptureEntryPoints(config) {
-  return config;
-};
