@@ -1,5 +1,7 @@
 import type { ScreenTable } from '@/navigation/screenTable';
 
+import { VoiceHelpScreen } from './VoiceHelpScreen';
+
 export type ShortcutsRoutes = { VoiceHelp: undefined };
 
-export const shortcutsScreens = {} as ScreenTable<ShortcutsRoutes>;
+export const shortcutsScreens: ScreenTable<ShortcutsRoutes> = { VoiceHelp: { component: VoiceHelpScreen } };
