@@ -5,8 +5,9 @@ import type { Change } from '@/domain/ledger/changes';
 import { applyChange } from '@/domain/sync/envelope';
 import type { Services } from '@/services/services';
 
-import { getEnvelope, PREFERENCES_KEY, serializeValue } from './persistence/layout';
-import { createEmptyData, listStoredKeys, type StoredData } from './persistence/loadStoredData';
+import { eraseStoredData } from './persistence/eraseStoredData';
+import { DAMAGED_KEY_PREFIX, getEnvelope, PREFERENCES_KEY, serializeValue } from './persistence/layout';
+import { createEmptyData, loadStoredData, type StoredData } from './persistence/loadStoredData';
 import {
   applyShardWrites,
   planShardWrites,
@@ -35,6 +36,8 @@ export interface AppStore extends Pick<StoreApi<AppState>, 'getState' | 'getInit
   /** Writes versions that already have their change ids, for sync and restore. */
   writeEnvelopes(planWrites: (state: AppState) => readonly EnvelopeWrite[]): Promise<void>;
   updatePreferences(values: Partial<Preferences>): Promise<void>;
+  /** Stores the raw text of a damaged value that a backup carried. */
+  addDamagedValue(name: string, text: string): Promise<void>;
   /** Removes every stored key of the app. */
   erase(): Promise<void>;
   refreshToday(): void;
@@ -90,6 +93,18 @@ export function createAppStore(services: StoreServices, data: StoredData): AppSt
     });
   }
 
+  async function eraseData(): Promise<void> {
+    try {
+      await eraseStoredData(storage);
+    } catch (error) {
+      // Any subset of the keys may remain, so memory is rebuilt from storage.
+      const result = await loadStoredData(storage);
+      if (result.status === 'loaded') setState(result.data);
+      throw error;
+    }
+    setState(createEmptyData());
+  }
+
   return {
     getState,
     getInitialState,
@@ -103,11 +118,12 @@ export function createAppStore(services: StoreServices, data: StoredData): AppSt
         await storage.setItem(PREFERENCES_KEY, serializeValue(preferences));
         setState({ preferences });
       }),
-    erase: () =>
+    addDamagedValue: (name, text) =>
       enqueue(async () => {
-        await storage.multiRemove(await listStoredKeys(storage));
-        setState(createEmptyData());
+        await storage.setItem(DAMAGED_KEY_PREFIX + name, text);
+        setState({ damagedValues: new Map(getState().damagedValues).set(name, text) });
       }),
+    erase: () => enqueue(eraseData),
     refreshToday() {
       const today = toIsoDate(clock.getTime());
       if (today !== getState().today) setState({ today });

@@ -2,11 +2,12 @@ import { updateRecords, type Books } from '@/domain/ledger/books';
 import type { CollectionName } from '@/domain/ledger/records';
 import { getCurrentVersion, type Envelope } from '@/domain/sync/envelope';
 
-import { getShardKey, type Shard, type Shards } from './layout';
+import { assertEnvelope, getShardKey, type Shard, type Shards } from './layout';
 
 export interface EnvelopeWrite {
   collection: CollectionName;
   id: string;
+  /** An envelope with neither version removes the record without a tombstone. */
   envelope: Envelope;
 }
 
@@ -28,7 +29,12 @@ export function planShardWrites(shards: Shards, writes: readonly EnvelopeWrite[]
       shard: { ...shards.get(key) },
       changedIds: [],
     };
-    shardWrite.shard[id] = envelope;
+    if (getCurrentVersion(envelope)) {
+      assertEnvelope(id, envelope);
+      shardWrite.shard[id] = envelope;
+    } else {
+      delete shardWrite.shard[id];
+    }
     shardWrite.changedIds.push(id);
     writesByKey.set(key, shardWrite);
   }
