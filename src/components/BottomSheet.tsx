@@ -63,7 +63,7 @@ function SheetLayout({ title, onClose, children, footer }: BottomSheetProps): Re
             <GestureDetector gesture={dragGesture}>
               <View style={styles.header} collapsable={false}>
                 <View style={styles.handle} />
-                <Text role="heading" variant="subtitle" style={styles.title}>
+                <Text role="heading" variant="subtitle" maxFontSizeMultiplier={1.5} style={styles.title}>
                   {title}
                 </Text>
                 <IconButton icon="close" label="Close" variant="secondary" isRound onPress={onClose} />

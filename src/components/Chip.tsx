@@ -65,6 +65,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 14,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -136,10 +136,18 @@ export function DetailRow({
 const styles = StyleSheet.create({
   frame: { minHeight: 52, paddingVertical: 11, justifyContent: 'center' },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  stackedBody: { flexDirection: 'column', alignItems: 'stretch', gap: SPACING.xs },
-  titles: { flex: 1, gap: 1 },
-  values: { alignItems: 'flex-end', gap: 1, maxWidth: '70%' },
+  // A value that would squeeze the title below its basis wraps to its own line.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: 2,
+  },
+  stackedBody: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch', rowGap: SPACING.xs },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 92, gap: 1 },
+  values: { alignItems: 'flex-end', gap: 1, maxWidth: '100%' },
   stackedValues: { alignItems: 'flex-start' },
   detail: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
 });

@@ -35,7 +35,7 @@ interface ScreenProps extends PageProps {
 
 export function Disclaimer(): ReactElement {
   return (
-    <Caption align="center" style={useStyles().disclaimer}>
+    <Caption align="center" maxFontSizeMultiplier={1.5} style={useStyles().disclaimer}>
       {DISCLAIMER}
     </Caption>
   );
@@ -94,7 +94,9 @@ export function Screen({
 }: ScreenProps & { isModal?: boolean }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const sideStyle = useIsLargeText() ? undefined : styles.headerSide;
+  const sideStyle = useIsLargeText()
+    ? undefined
+    : [styles.headerSide, Boolean(headerAction) && styles.wideHeaderSide];
   const header = (
     <View style={styles.header}>
       <View style={sideStyle}>
@@ -137,7 +139,8 @@ const useStyles = createStylesHook((colors) => ({
   },
   tabActions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
-  headerSide: { flexGrow: 1, flexBasis: 0, minWidth: 84 },
+  headerSide: { flexGrow: 1, flexBasis: 0, minWidth: MIN_TOUCH_SIZE },
+  wideHeaderSide: { minWidth: 104 },
   headerAction: {
     minWidth: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -57,8 +57,15 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surfaceInset,
   },
   wrapped: { flexWrap: 'wrap' },
-  segment: { flexGrow: 1, flexBasis: 0, minHeight: 36, borderRadius: 11, justifyContent: 'center' },
-  wrappedSegment: { flexBasis: 'auto', padding: SPACING.sm },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: SPACING.xs,
+    minHeight: 36,
+    borderRadius: 11,
+    justifyContent: 'center',
+  },
+  wrappedSegment: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.sm },
   selected: { backgroundColor: colors.surfaceRaised, boxShadow: `0 1px 3px ${colors.shadow}` },
   label: { fontSize: 14 },
 }));

@@ -48,20 +48,22 @@ export function Toast({
         <Text color="onFill" numberOfLines={4} style={styles.message} onPress={onDismiss} role="alert">
           {message}
         </Text>
-        {actions.map(({ label, onPress }) => (
-          <Touchable
-            key={label}
-            style={styles.action}
-            onPress={() => {
-              onDismiss();
-              onPress();
-            }}
-          >
-            <Text variant="bodyStrong" color="toastAction">
-              {label}
-            </Text>
-          </Touchable>
-        ))}
+        <View style={styles.actions}>
+          {actions.map(({ label, onPress }) => (
+            <Touchable
+              key={label}
+              style={styles.action}
+              onPress={() => {
+                onDismiss();
+                onPress();
+              }}
+            >
+              <Text variant="bodyStrong" color="toastAction">
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
       </Animated.View>
     </View>
   );
@@ -90,6 +92,7 @@ const useStyles = createStylesHook((colors) => ({
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
   message: { flexGrow: 1, flexBasis: 110, paddingVertical: SPACING.md },
+  actions: { flexDirection: 'row', gap: SPACING.lg },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

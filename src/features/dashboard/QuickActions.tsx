@@ -47,7 +47,9 @@ const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', gap: 6 },
   wrappedRow: { flexWrap: 'wrap' },
   action: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '16%',
+    paddingHorizontal: SPACING.xs,
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.md,

@@ -132,6 +132,6 @@ const styles = StyleSheet.create({
   card: { gap: 10 },
   fill: { flex: 1 },
   selectable: { flexDirection: 'row', alignItems: 'center' },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   button: { flexGrow: 1 },
 });

@@ -176,6 +176,6 @@ export function TripFormScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   odometerMiles: { paddingVertical: 9 },
-  routeFields: { marginRight: 52 },
+  routeFields: { marginRight: 48 },
   swap: { position: 'absolute', top: 0, bottom: 0, right: SPACING.md, justifyContent: 'center' },
 });

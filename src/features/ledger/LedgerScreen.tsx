@@ -115,7 +115,7 @@ export function LedgerScreen(): ReactElement {
         <InsetInput
           aria-label="Search"
           icon="search-outline"
-          placeholder="Search payee, note or amount"
+          placeholder="Name, note or amount"
           returnKeyType="search"
           autoCorrect={false}
           value={query}

@@ -74,7 +74,7 @@ export function KeptProfitCard({ taxReturn }: { taxReturn: TaxReturn }): ReactEl
           </View>
           <View style={styles.legend}>
             {shares.map(({ label, color, amountCents, value }) => (
-              <View key={label} style={{ width: isLargeText ? '100%' : '50%' }}>
+              <View key={label} style={{ minWidth: isLargeText ? '100%' : '50%', maxWidth: '100%' }}>
                 <LegendItem label={label} color={color} />
                 <Text variant="bodyStrong" style={styles.value}>
                   {value ?? formatMoney(amountCents)}
