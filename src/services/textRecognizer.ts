@@ -1,1 +1,6 @@
-export type TextRecognizer = object;
+import type { TextLine } from '@/domain/capture/receipt/textLine';
+
+export interface TextRecognizer {
+  /** Runs on the device. The lines are in no particular order. */
+  recognizeLines(imageUri: string): Promise<readonly TextLine[]>;
+}

@@ -1,0 +1,18 @@
+import { listReceiptIds } from '@/domain/ledger/receiptIds';
+import type { MediaStore } from '@/services/mediaStore';
+
+import type { AppStore } from '../appStore';
+import { KEY_PREFIX } from '../persistence/layout';
+
+const DAMAGED_KEY_PREFIX = `${KEY_PREFIX}damaged/`;
+
+/** Removes the images that no record refers to. Call it only while no form, scan, restore or Undo holds one. */
+export async function removeUnusedReceipts(store: AppStore, mediaStore: MediaStore): Promise<void> {
+  // Listed first, so that an image stored while this runs is not a candidate.
+  const storedIds = await mediaStore.listIds();
+  const referencedIds = listReceiptIds(store.getState().books);
+  // Records that were set aside as damaged may refer to any image.
+  const keys = await store.services.storage.getAllKeys();
+  if (keys.some((key) => key.startsWith(DAMAGED_KEY_PREFIX))) return;
+  await Promise.all(storedIds.filter((id) => !referencedIds.has(id)).map((id) => mediaStore.remove(id)));
+}
