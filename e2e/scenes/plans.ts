@@ -32,7 +32,7 @@ export const SCENES: Scene[] = [
       for (const amount of ['12', '13', '14', '15']) {
         await user.press('Expense');
         await user.typeInto('Amount', amount);
-        await user.press('Supplies');
+        await user.press('Parking and tolls');
         await user.press('Save expense');
       }
       await capture('paywall-expenses');
