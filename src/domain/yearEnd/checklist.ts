@@ -4,12 +4,16 @@ import { listEntriesInYear, type Books } from '../ledger/books';
 import { listPendingDrafts } from '../ledger/drafts';
 import { compareNewestFirst } from '../ledger/recents';
 import type { Draft, Trip } from '../ledger/records';
-import { listPaymentPlans, type Installment } from '../tax/quarterlies/installments';
-import type { Jurisdiction } from '../tax/rates/types';
-import { getYearEstimate } from '../tax/yearEstimate';
+import { sumBy, type Cents } from '../money';
+import { getInstallment, listPlansForYear } from '../tax/quarterlies/installments';
 
-export interface UnpaidInstallment extends Installment {
-  jurisdiction: Jurisdiction;
+/** The federal and California fourth installments together, with any earlier shortfall. */
+export interface FourthPayment {
+  dueDate: IsoDate;
+  /** Follows the user's target until `dueDate`. After it, only `minimumCents` is still an installment. */
+  amountCents: Cents;
+  /** The part that the safe harbor requires. */
+  minimumCents: Cents;
 }
 
 /** What is still open before a year's books are complete. */
@@ -17,8 +21,8 @@ export interface Checklist {
   pendingDraftCount: number;
   missingPurposeCount: number;
   missingFormCount: number;
-  /** The fourth installments that are required and not yet covered. Null for a year without rate tables. */
-  unpaidInstallments: UnpaidInstallment[] | null;
+  /** Null for a year without rate tables. */
+  fourthPayment: FourthPayment | null;
 }
 
 /** Newest first. */
@@ -34,14 +38,13 @@ function canAffectYear(draft: Draft, year: number): boolean {
   return !('date' in fields) || getYear(fields.date) === year;
 }
 
-function listUnpaidInstallments(books: Books, year: number, today: IsoDate): UnpaidInstallment[] | null {
-  const yearEstimate = getYearEstimate(books, year, today);
-  if (!yearEstimate) return null;
-  return listPaymentPlans(books, yearEstimate, today).flatMap(({ jurisdiction, installments }) =>
-    installments
-      .filter((installment) => installment.quarter === 4 && installment.outstandingRequiredCents > 0)
-      .map((installment) => ({ ...installment, jurisdiction })),
-  );
+function getFourthPayment(books: Books, year: number, today: IsoDate): FourthPayment | null {
+  const installments = listPlansForYear(books, year, today).map((plan) => getInstallment(plan, 4));
+  const dueDate = installments[0]?.dueDate;
+  if (!dueDate) return null;
+  const minimumCents = sumBy(installments, (installment) => installment.outstandingRequiredCents);
+  const targetCents = sumBy(installments, (installment) => installment.outstandingCents);
+  return { dueDate, amountCents: today > dueDate ? minimumCents : targetCents, minimumCents };
 }
 
 export function computeChecklist(books: Books, year: number, today: IsoDate): Checklist {
@@ -49,6 +52,6 @@ export function computeChecklist(books: Books, year: number, today: IsoDate): Ch
     pendingDraftCount: listPendingDrafts(books).filter((draft) => canAffectYear(draft, year)).length,
     missingPurposeCount: listTripsWithoutPurpose(books, year).length,
     missingFormCount: filterByGroup(listPayerTotals(books, year), 'expected').length,
-    unpaidInstallments: listUnpaidInstallments(books, year, today),
+    fourthPayment: getFourthPayment(books, year, today),
   };
 }

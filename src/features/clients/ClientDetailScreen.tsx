@@ -35,6 +35,7 @@ export function ClientDetailScreen(): ReactElement {
     <Screen
       title={profit.client.name}
       isScrollable={false}
+      hasDisclaimer
       headerAction={
         <Button label="Edit" variant="plain" onPress={() => navigation.navigate('ClientForm', { id })} />
       }

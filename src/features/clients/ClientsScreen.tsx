@@ -1,45 +1,53 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { RowFrame } from '@/components/Card';
 import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
-import { ListRow } from '@/components/ListRow';
+import { Icon } from '@/components/Icon';
+import { RowContent } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Footnote, SectionHeader } from '@/components/Section';
+import { Caption } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { YearSelector } from '@/components/YearSelector';
 import { formatMoney, formatRoundedMoney, joinDetails } from '@/domain/format';
 import { getYearTotals } from '@/domain/ledger/yearTotals';
 import { computeProfit, sumProfitTotals, type ClientProfit } from '@/domain/yearEnd/clientProfit';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useBooks, useSelectedYear } from '@/store/hooks';
+import { SPACING } from '@/theme/metrics';
 
 import { ProfitCard } from './ProfitCard';
 import { ProfitRanking } from './ProfitRanking';
 import { useClientProfits } from './useClientProfits';
 
+function describeTotals({ incomeCents, expenseCents, mileageDeductionCents }: ClientProfit): string {
+  // No-break spaces keep each amount on the same line as its label.
+  return joinDetails(
+    `${formatRoundedMoney(incomeCents)}\u00A0in`,
+    `${formatRoundedMoney(expenseCents)}\u00A0expenses`,
+    `${formatRoundedMoney(mileageDeductionCents)}\u00A0mileage`,
+  );
+}
+
 function ClientRow({ profit, year }: { profit: ClientProfit; year: number }): ReactElement {
   const navigation = useAppNavigation();
   const { client, entryCount } = profit;
   const profitCents = computeProfit(profit);
-  const rowProps = {
-    title: client.name,
-    hasChevron: true,
-    onPress: () => navigation.navigate('ClientDetail', { id: client.id }),
-  };
-  if (entryCount === 0) return <ListRow {...rowProps} subtitle={`No entries in ${year}`} />;
-  // No-break spaces keep each amount on the same line as its label.
-  const parts = [
-    `${formatRoundedMoney(profit.incomeCents)}\u00A0income`,
-    `${formatRoundedMoney(profit.expenseCents)}\u00A0expenses`,
-    `${formatRoundedMoney(profit.mileageDeductionCents)}\u00A0mileage`,
-  ];
   return (
-    <ListRow
-      {...rowProps}
-      subtitle={joinDetails(...parts)}
-      value={formatMoney(profitCents)}
-      valueColor={profitCents < 0 ? 'negative' : undefined}
-    />
+    <Touchable onPress={() => navigation.navigate('ClientDetail', { id: client.id })}>
+      <RowFrame style={{ paddingVertical: SPACING.md, gap: 2 }}>
+        <RowContent
+          title={client.name}
+          isSingleLine
+          value={entryCount > 0 ? formatMoney(profitCents) : undefined}
+          valueColor={profitCents < 0 ? 'negative' : undefined}
+          trailing={<Icon name="chevron-forward" size={18} />}
+        />
+        <Caption>{entryCount > 0 ? describeTotals(profit) : `No entries in ${year}`}</Caption>
+      </RowFrame>
+    </Touchable>
   );
 }
 

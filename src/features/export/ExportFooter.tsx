@@ -9,7 +9,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme';
 
-import { getFileName, useFileExport, type ExportState } from './useFileExport';
+import { useFileExport, type ExportState } from './useFileExport';
 
 function ExportProgress({ state, onCancel }: { state: ExportState; onCancel: () => void }): ReactElement {
   const { colors } = useTheme();
@@ -28,7 +28,7 @@ function ExportProgress({ state, onCancel }: { state: ExportState; onCancel: () 
   );
 }
 
-function ExportResult({ format, year, status }: ExportState): ReactElement {
+function ExportResult({ format, status }: ExportState): ReactElement {
   const formatName = format.toUpperCase();
   if (status === 'cancelled')
     return <Notice tone="neutral" message="Export cancelled. Nothing was shared." />;
@@ -38,7 +38,7 @@ function ExportResult({ format, year, status }: ExportState): ReactElement {
         tone="positive"
         icon="checkmark-circle-outline"
         title={`Your ${formatName} was created`}
-        message={`If you didn’t send or save ${getFileName(format, year)}, share it again.`}
+        message="If you closed the sheet without sending or saving it, share it again."
       />
     );
   }

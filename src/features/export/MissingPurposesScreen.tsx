@@ -40,7 +40,7 @@ export function MissingPurposesScreen(): ReactElement {
           <EmptyState
             icon="checkmark-done-outline"
             tone="positive"
-            title="Every trip has a purpose"
+            title="All trips have a purpose"
             message={`Your ${year} mileage log is ready for your accountant.`}
             action={{ label: 'Done', onPress: navigation.goBack }}
           />

@@ -6,8 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import type { IsoDate } from '@/domain/dates';
 import { formatCount, formatDate, formatMoney } from '@/domain/format';
-import { JURISDICTION_LABELS } from '@/domain/tax/quarterlies/installments';
-import { computeChecklist, type UnpaidInstallment } from '@/domain/yearEnd/checklist';
+import { computeChecklist, type FourthPayment } from '@/domain/yearEnd/checklist';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useBooks, useToday } from '@/store/hooks';
 
@@ -20,16 +19,21 @@ interface ChecklistItem {
   onPress: () => void;
 }
 
-function describeDueDate([first]: readonly UnpaidInstallment[], today: IsoDate): string {
-  if (!first) return '';
-  if (first.dueDate === today) return 'Fourth payment is due today';
-  return `Fourth payment ${first.dueDate < today ? 'was' : 'is'} due ${formatDate(first.dueDate)}`;
+function describeFourthPayment(
+  { dueDate, amountCents, minimumCents }: FourthPayment,
+  today: IsoDate,
+): string {
+  const amount = formatMoney(amountCents);
+  if (today > dueDate) return `${amount} was due by ${formatDate(dueDate)}`;
+  const deadline = `${amount} by ${formatDate(dueDate)}`;
+  if (minimumCents === amountCents) return deadline;
+  return `${deadline}\n${minimumCents === 0 ? 'It can wait for your return' : `At least ${formatMoney(minimumCents)} is required`}`;
 }
 
 function useChecklistItems(year: number): ChecklistItem[] {
   const { navigate } = useAppNavigation();
   const today = useToday();
-  const { pendingDraftCount, missingPurposeCount, missingFormCount, unpaidInstallments } = computeChecklist(
+  const { pendingDraftCount, missingPurposeCount, missingFormCount, fourthPayment } = computeChecklist(
     useBooks(),
     year,
     today,
@@ -46,7 +50,7 @@ function useChecklistItems(year: number): ChecklistItem[] {
     {
       icon: 'car-outline',
       isDone: missingPurposeCount === 0,
-      doneTitle: 'No trip lacks a purpose',
+      doneTitle: 'Every trip has a purpose',
       title: `${formatCount(missingPurposeCount, 'trip')} without a purpose`,
       subtitle: 'The IRS expects one for each trip',
       onPress: () => navigate('MissingPurposes'),
@@ -60,17 +64,13 @@ function useChecklistItems(year: number): ChecklistItem[] {
       onPress: () => navigate('Reconciliation'),
     },
   ];
-  if (!unpaidInstallments) return items;
-  const amounts = unpaidInstallments.map(
-    ({ jurisdiction, outstandingRequiredCents }) =>
-      `${JURISDICTION_LABELS[jurisdiction]}: at least ${formatMoney(outstandingRequiredCents)}`,
-  );
+  if (!fourthPayment) return items;
   const paymentItem: ChecklistItem = {
     icon: 'calendar-outline',
-    isDone: unpaidInstallments.length === 0,
-    doneTitle: 'Required payments are covered',
-    title: describeDueDate(unpaidInstallments, today),
-    subtitle: amounts.join('\n'),
+    isDone: fourthPayment.amountCents === 0,
+    doneTitle: 'No fourth payment left to make',
+    title: 'Fourth estimated payment',
+    subtitle: describeFourthPayment(fourthPayment, today),
     onPress: () => navigate('Quarterlies', { year }),
   };
   return [...items, paymentItem];

@@ -29,7 +29,7 @@ const FILE_TYPES: Record<ExportFormat, { suffix: string; mimeType: string }> = {
   csv: { suffix: 'entries.csv', mimeType: 'text/csv' },
 };
 
-export function getFileName(format: ExportFormat, year: number): string {
+function getFileName(format: ExportFormat, year: number): string {
   return `Milepenny-${year}-${FILE_TYPES[format].suffix}`;
 }
 

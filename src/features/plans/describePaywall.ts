@@ -43,7 +43,7 @@ export function describePaywall(
       };
     case 'upgrade':
       return {
-        title: 'Do more with Milepenny Plus',
+        title: 'Go unlimited with Milepenny Plus',
         message: `The free plan has ${expensesConfirmed} expenses and ${voiceCaptures} voice captures a month. Plus has no limits.`,
       };
   }

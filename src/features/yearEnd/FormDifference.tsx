@@ -10,14 +10,10 @@ interface DifferenceProps {
   differenceCents: Cents;
 }
 
-function describeDifference(differenceCents: Cents): string {
-  return `${formatMoney(Math.abs(differenceCents))} ${differenceCents > 0 ? 'more' : 'less'}`;
-}
-
 export function DifferenceLabel({ differenceCents }: DifferenceProps): ReactElement {
   if (differenceCents === 0) return <StatusLabel tone="positive" icon="checkmark-circle" label="Matches" />;
   return (
-    <StatusLabel tone="accent" icon="alert-circle" label={`Form is ${describeDifference(differenceCents)}`} />
+    <StatusLabel tone="accent" icon="alert-circle" label={`${formatMoney(Math.abs(differenceCents))} off`} />
   );
 }
 
@@ -35,7 +31,7 @@ export function DifferenceNotice({ differenceCents }: DifferenceProps): ReactEle
     <Notice
       tone="accent"
       icon="alert-circle-outline"
-      title={`The form shows ${describeDifference(differenceCents)} than your books`}
+      title={`The form shows ${formatMoney(Math.abs(differenceCents))} ${differenceCents > 0 ? 'more' : 'less'}`}
       message={
         differenceCents > 0
           ? 'Look for a payment you didn’t log, fees taken out before you were paid, or a check sent in late December.'

@@ -15,9 +15,9 @@ import { useBooks, useToday } from '@/store/hooks';
 function describeOrigin(priorYear: PriorYear, previousYear: number): string {
   switch (priorYear.origin) {
     case 'entered':
-      return 'As you entered it from your return';
+      return 'As you entered it';
     case 'computed':
-      return `Worked out from your ${previousYear} books`;
+      return `From your ${previousYear} books`;
     case 'unconfirmed':
       return `Your ${previousYear} books start on ${formatMonthDay(priorYear.firstEntryDate)}. Say if they hold the whole year.`;
     case 'unknown':

@@ -47,10 +47,10 @@ const TAB_GROUPS: Record<Tab, FormGroup[]> = {
 function describeGroup(group: FormGroup, year: number): string {
   const threshold = formatDollars(getReportingThreshold(year).value);
   return {
-    expected: `They paid ${threshold} or more, or you marked a form as expected.`,
-    optional: `They paid under ${threshold}. The income is taxable either way.`,
+    expected: `Paid you ${threshold} or more, or marked as expected.`,
+    optional: `Paid you under ${threshold}. It’s taxable either way.`,
     received: 'Open a payer to compare the form with your books.',
-    belowThreshold: `They paid under ${LISTING_THRESHOLD}. The income is still taxable.`,
+    belowThreshold: `Paid you under ${LISTING_THRESHOLD}. It’s still taxable.`,
   }[group];
 }
 
@@ -101,7 +101,7 @@ function PayerList({ totals, year }: { totals: readonly PayerTotal[]; year: numb
   async function markReceived(payer: Payer): Promise<void> {
     const undo = await runWrite(() => saveForm(payer, { status: 'received' }));
     if (!undo) return;
-    showUndoToast(`Form from ${payer.name} received`, undo, [
+    showUndoToast('Form received', undo, [
       { label: 'Add amount', onPress: () => navigation.navigate('Form1099', { payerId: payer.id, year }) },
     ]);
   }

@@ -9,8 +9,8 @@ import {
 import { createFigureTable } from './figureTable';
 import { getYear } from '../../dates';
 import { formatDate, formatMoney, joinDetails } from '../../format';
-import type { DepreciationMethod } from '../../ledger/records';
 import { sumBy, type Cents } from '../../money';
+import { METHOD_LABELS } from '../../tax/depreciation/assetForm';
 import {
   findDepreciationYear,
   type AssetSchedule,
@@ -19,12 +19,6 @@ import {
 import { describeHomeOffice } from '../../tax/figures/scheduleCFigures';
 import { JURISDICTION_LABELS } from '../../tax/quarterlies/installments';
 import type { Jurisdiction } from '../../tax/rates/types';
-
-const METHOD_LABELS: Record<DepreciationMethod, string> = {
-  MACRS: 'MACRS',
-  SL: 'Straight line',
-  S179: 'Section 179, then MACRS',
-};
 
 const ASSET_COLUMNS = [
   createTextColumn('Asset', 44),
@@ -44,6 +38,7 @@ const DEDUCTION_COLUMNS = [
 function toAssetRow({ asset, convention, businessBasisCents }: AssetSchedule): Row {
   const detail = joinDetails(
     METHOD_LABELS[asset.method],
+    asset.method === 'S179' && METHOD_LABELS.MACRS,
     `${asset.lifeYears}-year`,
     convention === 'halfYear' ? 'Half-year' : 'Mid-quarter',
     asset.retiredOn && `Retired ${formatDate(asset.retiredOn)}`,

@@ -8,12 +8,12 @@ import {
 } from './document';
 import { createFigureTable } from './figureTable';
 import { formatDate, formatMoney } from '../../format';
-import { sumBy, type Cents } from '../../money';
+import type { Cents } from '../../money';
 import { listCaliforniaAdjustmentFigures, listCaliforniaFigures } from '../../tax/figures/californiaFigures';
 import { listFederalIncomeFigures } from '../../tax/figures/federalIncomeFigures';
 import { listFederalTaxFigures } from '../../tax/figures/federalTaxFigures';
 import { describeSafeHarbor } from '../../tax/figures/safeHarborFigure';
-import { JURISDICTION_LABELS, listPayments } from '../../tax/quarterlies/installments';
+import { JURISDICTION_LABELS, listPayments, sumAmounts } from '../../tax/quarterlies/installments';
 import { getRates } from '../../tax/rates';
 import type { Jurisdiction } from '../../tax/rates/types';
 
@@ -70,7 +70,7 @@ function createPaymentTable({ books, yearEstimate: { year } }: PacketSource): Ta
     if (payments.length === 0) return [];
     const label = JURISDICTION_LABELS[jurisdiction];
     const dueDates = getRates(year)[jurisdiction].dueDates.value;
-    const totalCents = sumBy(payments, (payment) => payment.amountCents);
+    const totalCents = sumAmounts(payments);
     return [
       ...payments.map(({ quarter, date, amountCents }) => ({
         cells: [
