@@ -105,3 +105,10 @@ test('a quarantined value is included until it is dismissed', async () => {
   await dismissDamage(store);
   expect(listPartNames(await createBackupBytes(store.getState()))).toEqual(['milepenny-backup.json']);
 });
+
+test('with a quarantined value, images that no readable record refers to are included', async () => {
+  const { store } = createTestStore();
+  await store.addDamagedValue('a', '{"vers');
+  const bytes = await createBackupBytes(store.getState(), new Map([['orphan', new Uint8Array(3)]]));
+  expect(listPartNames(bytes)).toContain('receipts/orphan.jpg');
+});

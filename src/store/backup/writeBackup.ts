@@ -2,7 +2,7 @@ import { strToU8, Zip, ZipPassThrough } from 'fflate';
 
 import type { Timestamp } from '@/domain/dates';
 import { computeDigest } from '@/domain/hash';
-import { COLLECTION_NAMES, type Books } from '@/domain/ledger/books';
+import { COLLECTION_NAMES } from '@/domain/ledger/books';
 import { listReceiptIds } from '@/domain/ledger/receiptIds';
 import type { CollectionName } from '@/domain/ledger/records';
 import { getCurrentVersion } from '@/domain/sync/envelope';
@@ -70,15 +70,17 @@ function planRecordParts(shards: Shards, collection: CollectionName): PlannedPar
   return parts;
 }
 
-/** Returns the ids of the images that the books refer to and this phone holds. */
-export async function listBackupImageIds(books: Books, mediaStore: MediaStore): Promise<string[]> {
-  const receiptIds = listReceiptIds(books);
-  return (await mediaStore.listIds()).filter((id) => receiptIds.has(id));
+/** Returns the ids of the images that this phone holds and a record refers to. A damaged value may refer to any. */
+export async function listBackupImageIds(data: StoredData, mediaStore: MediaStore): Promise<string[]> {
+  const storedIds = await mediaStore.listIds();
+  if (listUnresolvedDamage(data).length > 0) return storedIds;
+  const receiptIds = listReceiptIds(data.books);
+  return storedIds.filter((id) => receiptIds.has(id));
 }
 
 async function planImageParts({ data, mediaStore }: BackupSource): Promise<PlannedPart[]> {
   if (!mediaStore) return [];
-  return (await listBackupImageIds(data.books, mediaStore)).map((id) => ({
+  return (await listBackupImageIds(data, mediaStore)).map((id) => ({
     kind: 'image',
     id,
     async getContent() {

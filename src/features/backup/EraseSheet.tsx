@@ -1,0 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useAppNavigation } from '@/navigation/hooks';
+import { useServices } from '@/services/services';
+import { useAppStore } from '@/store/hooks';
+import { useSignOut } from '@/sync/useSignOut';
+
+import { BackupButton, BackupNotice } from './BackupControls';
+import type { BackupMutation } from './useSaveBackup';
+
+export function EraseSheet({
+  backup,
+  onClose,
+}: {
+  backup: BackupMutation;
+  onClose: () => void;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const store = useAppStore();
+  const { cloud, mediaStore } = useServices();
+  const signOut = useSignOut();
+  const erase = useMutation({
+    async mutationFn() {
+      // Sync stops first, or it would pull the erased records again.
+      await signOut();
+      await store.erase();
+      for (const id of await mediaStore.listIds()) await mediaStore.remove(id);
+    },
+    onSuccess() {
+      onClose();
+      navigation.popToTop();
+    },
+  });
+
+  return (
+    <BottomSheet title="Erase this phone’s data?" onClose={() => erase.isPending || onClose()}>
+      <Text color="textSecondary">
+        Your books, receipt photos and settings will be removed from this phone. This can’t be undone without
+        a backup.
+        {cloud &&
+          ' If you use cloud sync, you’ll be signed out, and what has already synced stays in the cloud.'}
+      </Text>
+      {erase.isError ? (
+        <Notice tone="negative" message="Not everything could be erased. Try again." />
+      ) : (
+        <BackupNotice backup={backup} />
+      )}
+      {erase.isIdle && (
+        <BackupButton backup={backup} label={backup.isSuccess ? 'Back up again' : 'Back up first'} />
+      )}
+      {!backup.isPending && (
+        <Button
+          label="Erase everything"
+          variant="destructive"
+          isBusy={erase.isPending}
+          onPress={() => erase.mutate()}
+        />
+      )}
+      {!erase.isPending && <Button label="Cancel" variant="secondary" onPress={onClose} />}
+    </BottomSheet>
+  );
+}
