@@ -1,6 +1,6 @@
 // Turns an expense into an asset with the same id. The two writes are not atomic, so the expense keeps its
 // deduction until it is deleted, and only then is the asset depreciated.
-import type { Books } from '../../ledger/books';
+import { updateRecords, type Books } from '../../ledger/books';
 import { deleteRecord, putRecord, type Change } from '../../ledger/changes';
 import type { Asset } from '../../ledger/records';
 
@@ -12,4 +12,15 @@ export function isConversionPending(books: Pick<Books, 'expenses'>, assetId: str
 export function planAssetSave(books: Pick<Books, 'expenses'>, asset: Asset): Change[] {
   const expenseChanges = isConversionPending(books, asset.id) ? [deleteRecord('expenses', asset.id)] : [];
   return [putRecord('assets', asset), ...expenseChanges];
+}
+
+/** Returns the books as they would be after `planAssetSave`. */
+export function previewAssetSave(books: Books, asset: Asset): Books {
+  return planAssetSave(books, asset).reduce(
+    (preview, { collection, id, record }) => ({
+      ...preview,
+      [collection]: updateRecords(preview[collection], new Map([[id, record]])),
+    }),
+    books,
+  );
 }

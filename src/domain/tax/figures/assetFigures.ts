@@ -1,9 +1,15 @@
 import { omitZeroAmounts, type Figure, type Step } from './figure';
+import { describeDepreciation } from './scheduleCFigures';
 import { getYear } from '../../dates';
-import { formatMoney, joinDetails } from '../../format';
+import { formatDollars, formatMoney, joinDetails } from '../../format';
 import { sumBy } from '../../money';
 import { getRecoveryPercent } from '../depreciation/recovery';
-import { findDepreciationYear, type AssetSchedule, type DepreciationYear } from '../depreciation/schedules';
+import {
+  findDepreciationYear,
+  sumDepreciation,
+  type AssetSchedule,
+  type DepreciationYear,
+} from '../depreciation/schedules';
 import { getBonusPercent } from '../depreciation/vintage';
 import { JURISDICTION_LABELS } from '../quarterlies/installments';
 import { getNearestRates } from '../rates';
@@ -11,6 +17,7 @@ import { CALIFORNIA_NO_BONUS_SOURCE, CALIFORNIA_SECTION_179 } from '../rates/cal
 import { BONUS_DEPRECIATION, MACRS_PERCENTS } from '../rates/depreciationTables';
 import { DEPRECIATION_TESTS } from '../rates/federalConstants';
 import type { Jurisdiction, Source } from '../rates/types';
+import type { TaxReturn } from '../taxReturn';
 
 function listSources({ asset, bonusCents }: AssetSchedule, jurisdiction: Jurisdiction): Source[] {
   const isFederal = jurisdiction === 'federal';
@@ -88,5 +95,31 @@ export function describeAssetLifetime(schedule: AssetSchedule, jurisdiction: Jur
     explanation: explainSchedule(schedule),
     steps: schedule.years.map((row) => ({ label: String(row.year), amountCents: row.totalCents })),
     sources: listSources(schedule, jurisdiction),
+  };
+}
+
+export function describeFederalDepreciation(year: number, taxReturn: TaxReturn): Figure {
+  return {
+    ...describeDepreciation(year, taxReturn),
+    label: `Federal depreciation for ${year}`,
+    caption: 'Schedule C, line 13',
+  };
+}
+
+export function describeCaliforniaDepreciation(year: number, taxReturn: TaxReturn): Figure {
+  const schedules = taxReturn.depreciation.california;
+  const adjustmentCents = taxReturn.californiaAdjustments.depreciationCents;
+  const difference = `${formatMoney(Math.abs(adjustmentCents))} ${adjustmentCents > 0 ? 'less' : 'more'} than federal`;
+  const steps = schedules.map((schedule) => ({
+    label: schedule.asset.name,
+    amountCents: findDepreciationYear(schedule, year)?.totalCents ?? 0,
+  }));
+  return {
+    label: 'California depreciation',
+    caption: adjustmentCents === 0 ? 'Same as federal' : difference,
+    amountCents: sumDepreciation(schedules, year),
+    explanation: `California has no bonus depreciation and allows at most ${formatDollars(CALIFORNIA_SECTION_179.value.dollarLimit)} of Section 179 a year. Any difference is already in your California tax.`,
+    steps: omitZeroAmounts(steps),
+    sources: [MACRS_PERCENTS.source, CALIFORNIA_SECTION_179.source, CALIFORNIA_NO_BONUS_SOURCE],
   };
 }

@@ -7,6 +7,7 @@ import {
 } from './installmentFigures';
 import { getYear, type IsoDate } from '../../dates';
 import { formatDate, formatShortMoney, formatWeekdayDate, joinDetails } from '../../format';
+import { sumBy } from '../../money';
 import { AGENCIES } from '../quarterlies/agencies';
 import type { PaymentPlan } from '../quarterlies/installments';
 import type { NextPayment, PaymentShare } from '../quarterlies/nextPayment';
@@ -14,12 +15,14 @@ import type { NextPayment, PaymentShare } from '../quarterlies/nextPayment';
 const LATE_EXPLANATION =
   'Penalties and interest are not included. If most of your income came late in the year, the annualized method on Form 2210 can reduce them.';
 
-function describeDeadline({ quarter, dueDate, shares }: NextPayment, today: IsoDate): string {
+function describeDeadline(payment: NextPayment, today: IsoDate): string {
+  const { year, quarter, dueDate, shares, hasLateInstallment } = payment;
   if (dueDate < today) return `Balance that was due ${formatDate(dueDate)}`;
   const dateText = getYear(dueDate) === getYear(today) ? formatWeekdayDate(dueDate) : formatDate(dueDate);
   if (quarter === null) return `Pay with your return by ${dateText}`;
   const settlesYear = quarter === 4 && shares.every(({ plan }) => plan.target === 'fullEstimate');
-  return `Pay by ${dateText}${settlesYear ? ' to owe nothing in April' : ''}`;
+  if (!settlesYear) return `Pay by ${dateText}`;
+  return `Pay by ${dateText} to ${hasLateInstallment ? `cover your ${year} tax` : 'owe nothing in April'}`;
 }
 
 /** Says that a payment avoids a penalty only while every earlier installment was on time. */
@@ -32,7 +35,7 @@ function describeMinimum(payment: NextPayment, today: IsoDate): string {
     return minimumCents > overdueCents ? `${overdueText} The minimum in all is ${minimum}.` : overdueText;
   }
   if (payment.quarter === null) return 'No more quarterly payments are required';
-  if (minimumCents === 0) return 'Optional for now: you can pay it later or with your return';
+  if (minimumCents === 0) return 'No more is required now, so this can wait';
   const outcome = hasLateInstallment ? 'avoids adding to a penalty for paying late' : 'avoids a penalty';
   return minimumCents < amountCents ? `At least ${minimum} ${outcome}` : `Paying this on time ${outcome}`;
 }
@@ -52,16 +55,22 @@ export function describePaymentShare({ quarter, year }: NextPayment, share: Paym
   const { plan, amountCents } = share;
   const agency = AGENCIES[plan.jurisdiction];
   const summary = { label: `Pay ${agency.name}`, caption: describeShareMinimum(share), amountCents };
-  if (quarter === null) return { ...describeBalance(plan), ...summary };
+  if (quarter === null) {
+    const balance = describeBalance(plan);
+    const instruction = `On ${agency.paymentSiteName}, apply it to ${year}.`;
+    return { ...balance, ...summary, explanation: `${balance.explanation} ${instruction}` };
+  }
 
-  const installmentSteps = plan.installments.slice(0, quarter).map((installment) => ({
+  const installments = plan.installments.slice(0, quarter);
+  const required = formatShortMoney(sumBy(installments, (installment) => installment.requiredCents));
+  const installmentSteps = installments.map((installment) => ({
     label: `Q${installment.quarter}`,
     detail: describeShareOfTarget(plan, installment),
     amountCents: installment.amountCents,
   }));
   return {
     ...summary,
-    explanation: `Everything through Q${quarter}, less what you have paid. On ${agency.paymentSiteName}, choose estimated tax for ${year}. Then add the payment here.`,
+    explanation: `Everything through Q${quarter}, less what you have paid. The minimum is the ${required} required by then, less the same payments. On ${agency.paymentSiteName}, choose estimated tax for ${year}. Then add the payment here.`,
     steps: [...installmentSteps, ...listPaymentSteps(plan)],
     sources: listInstallmentSources(plan),
   };
@@ -73,7 +82,7 @@ export function describeNextPayment(payment: NextPayment, today: IsoDate): Figur
   const basis =
     quarter === null
       ? `Your estimated ${year} tax, less withholding and the payments you recorded.`
-      : `Your ${year} installments through Q${quarter}, less the payments you recorded. The minimum is the same sum for your safe harbor.`;
+      : `Your ${year} installments through Q${quarter}, less the payments you recorded. Each agency is paid separately.`;
   return {
     label: describeDeadline(payment, today),
     caption: describeMinimum(payment, today),

@@ -18,8 +18,8 @@ export function describeWinningRule({ year, jurisdiction, safeHarbor }: PaymentP
   }
 }
 
-function describeOrigin({ year, safeHarbor }: PaymentPlan): string {
-  return safeHarbor.priorYear.origin === 'entered' ? 'as you entered it' : `from your ${year - 1} books`;
+function describeOrigin({ safeHarbor }: PaymentPlan): string {
+  return safeHarbor.priorYear.origin === 'entered' ? 'as you entered it' : 'from your books';
 }
 
 function listPriorYearSteps(plan: PaymentPlan): Step[] {
@@ -100,7 +100,7 @@ export function describeSafeHarbor(plan: PaymentPlan): Figure {
   const { rule, requiredCents } = plan.safeHarbor;
   return {
     label: `${JURISDICTION_LABELS[plan.jurisdiction]} safe harbor`,
-    caption: joinDetails(describeWinningRule(plan), rule === 'priorYear' && describeOrigin(plan)),
+    caption: describeWinningRule(plan) + (rule === 'priorYear' ? `, ${describeOrigin(plan)}` : ''),
     amountCents: requiredCents,
     explanation: explainRule(plan),
     steps: rule === 'belowFloor' ? listFloorSteps(plan) : listComparisonSteps(plan),

@@ -1,4 +1,4 @@
-import { listLlcCharges } from './llcCharges';
+import { createLlcPayload, listLlcCharges } from './llcCharges';
 import { buildExpense, buildIncome } from '../../../../dev/sampleBooks/builders';
 import { TODAY } from '../../../../test/createTestStore';
 import { createBooks } from '../../ledger/books';
@@ -58,4 +58,11 @@ test('only that year’s expenses in the charge’s category record it', () => {
     recordedCents: 50_000,
     outstandingCents: 30_000,
   });
+});
+
+test.each([
+  [2027, '2027-01-11'],
+  [2026, '2026-04-15'],
+])('the proposed expense for %i is dated %s', (year, date) => {
+  expect(createLlcPayload(listCharges(year)[0], year, TODAY)).toMatchObject({ date, amountCents: 80_000 });
 });

@@ -1,5 +1,8 @@
 // The California LLC annual tax (form FTB 3522) and estimated fee (form FTB 3536).
-import type { IsoDate } from '../../dates';
+import { getYear, type IsoDate } from '../../dates';
+import type { Books } from '../../ledger/books';
+import { createExpensePayload, listPendingDrafts } from '../../ledger/drafts';
+import type { Draft, ExpensePayload } from '../../ledger/records';
 import { convertDollarsToCents, type Cents } from '../../money';
 import { getRates } from '../rates';
 import { LLC_FEE_TIERS } from '../rates/californiaConstants';
@@ -52,4 +55,24 @@ export function listLlcCharges({ year, profile, totals, fullYear }: YearEstimate
     createCharge('llcAnnualTax', annualTaxCents, aprilDueDate),
     createCharge('llcFee', computeFee(fullYear.activity.incomeCents), juneDueDate),
   ];
+}
+
+/** Proposes the expense that records `charge`. It is dated in `year`, because only such an expense counts. */
+export function createLlcPayload(charge: LlcCharge, year: number, today: IsoDate): ExpensePayload {
+  const date = getYear(today) === year ? today : (charge.dueDate ?? `${year}-12-31`);
+  return createExpensePayload(date, {
+    payee: 'Franchise Tax Board',
+    categoryId: charge.categoryId,
+    amountCents: charge.outstandingCents,
+  });
+}
+
+/** Finds a pending draft with the category and year of `payload`, so that a charge is not proposed twice. */
+export function findLlcDraft(books: Books, payload: ExpensePayload): Draft | undefined {
+  return listPendingDrafts(books).find(
+    (draft) =>
+      draft.kind === 'expense' &&
+      draft.payload.categoryId === payload.categoryId &&
+      getYear(draft.payload.date) === getYear(payload.date),
+  );
 }

@@ -133,9 +133,10 @@ describe('describeNextPayment', () => {
   });
 
   test('with an overdue installment, no amount avoids a penalty', () => {
-    expect(describePayment({}).caption).toBe(
-      '$35,147.33 is overdue, so pay that now to limit a penalty. The minimum in all is $47,463.10.',
-    );
+    expect(describePayment({})).toMatchObject({
+      label: 'Pay by Fri, Jan 15 to cover your 2026 tax',
+      caption: '$35,147.33 is overdue, so pay that now to limit a penalty. The minimum in all is $47,463.10.',
+    });
   });
 
   test('with an installment that was paid late, no amount avoids a penalty', () => {
