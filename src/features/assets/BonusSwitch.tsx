@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { SwitchRow } from '@/components/SwitchRow';
+import { useWriteAction } from '@/components/useWriteAction';
+import { updateProfile } from '@/store/commands/records';
+import { useAppStore, useProfile } from '@/store/hooks';
+
+export function BonusSwitch({ year }: { year: number }): ReactElement {
+  const store = useAppStore();
+  const runWrite = useWriteAction();
+  return (
+    <SwitchRow
+      title={`Bonus depreciation for ${year}`}
+      subtitle={`A much larger first-year federal deduction for everything you first used in ${year}.`}
+      isOn={useProfile(year).usesBonusDepreciation}
+      onChange={(usesBonusDepreciation) =>
+        runWrite(() => updateProfile(store, year, { usesBonusDepreciation }))
+      }
+    />
+  );
+}
