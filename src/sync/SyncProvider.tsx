@@ -1,5 +1,25 @@
-import type { ReactNode } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
-export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
-  return children;
+import { useServices } from '@/services/services';
+import { useAppStore } from '@/store/hooks';
+import { useForegroundEffect } from '@/store/useForegroundEffect';
+
+import { SyncControllerContext } from './hooks';
+import { createSyncController } from './syncController';
+
+export function SyncProvider({ children }: { children: ReactNode }): ReactElement {
+  const store = useAppStore();
+  const { cloud, connectivity, mediaStore } = useServices();
+  const queryClient = useQueryClient();
+  const [controller] = useState(() => {
+    // The plan belongs to the account.
+    const onAccountChange = (): unknown => queryClient.invalidateQueries({ queryKey: ['entitlement'] });
+    return cloud && createSyncController({ store, cloud, connectivity, mediaStore, onAccountChange });
+  });
+
+  useForegroundEffect(() => controller?.resume());
+  useEffect(() => () => void controller?.suspend(), [controller]);
+
+  return <SyncControllerContext value={controller}>{children}</SyncControllerContext>;
 }

@@ -1,6 +1,12 @@
 // The conflict rule, shared by sync and by restoring a backup.
 import { computeDigest, stringifyCanonically } from '../hash';
-import type { Version } from './envelope';
+import {
+  ADVANCE_ID_PREFIX,
+  DEFAULT_UPDATED_AT,
+  includesVersion,
+  listExclusiveChangeIds,
+  type Version,
+} from './envelope';
 import type { CollectionName, ConflictDraft, Draft, Template, UsageCounter } from '../ledger/records';
 
 export interface Merge {
@@ -11,8 +17,13 @@ export interface Merge {
 
 const DRAFT_STATUS_RANKS: Record<Draft['status'], number> = { pending: 0, discarded: 1, confirmed: 2 };
 
-export function includesVersion(version: Version, other: Version): boolean {
-  return other.changeIds.every((changeId) => version.changeIds.includes(changeId));
+/** Whether the user made an edit in `version` that `other` lacks. */
+function hasExclusiveEdit(version: Version, other: Version): boolean {
+  return listExclusiveChangeIds(version, other).some((changeId) => !changeId.startsWith(ADVANCE_ID_PREFIX));
+}
+
+function isDefaultProfile(collection: CollectionName, version: Version): boolean {
+  return collection === 'profile' && version.updatedAt === DEFAULT_UPDATED_AT;
 }
 
 function getDraftRank(version: Version): number {
@@ -21,8 +32,10 @@ function getDraftRank(version: Version): number {
 }
 
 function isIncomingWinner(collection: CollectionName, existing: Version, incoming: Version): boolean {
+  const editDifference =
+    Number(hasExclusiveEdit(incoming, existing)) - Number(hasExclusiveEdit(existing, incoming));
   const rankDifference = collection === 'drafts' ? getDraftRank(incoming) - getDraftRank(existing) : 0;
-  return (rankDifference || incoming.updatedAt - existing.updatedAt) > 0;
+  return (editDifference || rankDifference || incoming.updatedAt - existing.updatedAt) > 0;
 }
 
 /** Counts and a template's next date are not user edits, so they merge by maximum. */
@@ -41,6 +54,11 @@ function mergeData(collection: CollectionName, winner: Version, loser: Version):
     const hasSameSchedule = kept.anchorDate === lost.anchorDate && kept.frequency === lost.frequency;
     return hasSameSchedule && lost.nextDate > kept.nextDate ? { ...kept, nextDate: lost.nextDate } : kept;
   }
+  if (isDefaultProfile(collection, winner)) {
+    // Both are onboarding answers, and a prior-year amount that one phone skipped is not a reason to lose it.
+    const answeredFields = Object.entries(winner.data).filter(([, value]) => value !== null);
+    return { ...loser.data, ...Object.fromEntries(answeredFields) };
+  }
   return winner.data;
 }
 
@@ -49,7 +67,8 @@ function stringifyUserFields(version: Version): string {
 }
 
 function isLoserWorthKeeping(collection: CollectionName, winner: Version, loser: Version): boolean {
-  if (loser.deleted || collection === 'counters') return false;
+  if (loser.deleted || collection === 'counters' || isDefaultProfile(collection, loser)) return false;
+  if (!hasExclusiveEdit(loser, winner)) return false;
   if (collection === 'drafts' && getDraftRank(winner) > DRAFT_STATUS_RANKS.pending) return false;
   return stringifyUserFields(winner) !== stringifyUserFields(loser);
 }

@@ -1,8 +1,10 @@
 // Structural checks for records that come from outside this phone: the cloud or a backup file.
 // These are plain predicates because a schema library is too slow for tens of thousands of records.
-import type { Version } from './envelope';
+import { isIsoDate } from '../dates';
+import type { RemoteVersion, Version } from './envelope';
 import { COLLECTION_NAMES } from '../ledger/books';
 import type {
+  CaptureDetails,
   CollectionName,
   ExpensePayload,
   Form1099,
@@ -17,16 +19,36 @@ type Predicate = (value: unknown) => boolean;
 type Shape<Type> = Record<Exclude<keyof Type, 'id'>, Predicate>;
 
 const isObject = (value: unknown): value is Record<string, unknown> =>
-  typeof value === 'object' && value !== null;
+  typeof value === 'object' && value !== null && !Array.isArray(value);
 const isText: Predicate = (value) => typeof value === 'string';
 const isBoolean: Predicate = (value) => typeof value === 'boolean';
 const isInteger: Predicate = Number.isSafeInteger;
 const isNumber: Predicate = Number.isFinite;
 const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
-const isDate: Predicate = (value) => typeof value === 'string' && DATE_PATTERN.test(value);
+const LAST_DAY_OF_EVERY_MONTH = '28';
+// Parsing is slow, so only a day that some months lack is parsed.
+const isDate: Predicate = (value) =>
+  typeof value === 'string' &&
+  DATE_PATTERN.test(value) &&
+  (value.slice(8) <= LAST_DAY_OF_EVERY_MONTH || isIsoDate(value));
+const isCount: Predicate = (value) => isInteger(value) && (value as number) >= 0;
+const isPercent: Predicate = (value) => isCount(value) && (value as number) <= 100;
+
+/** Ids that Firestore rejects, and `__proto__`, which cannot be a key of a shard. */
+const UNUSABLE_ID_PATTERN = /^\.{0,2}$|^__.*__$|\//;
+
+const PERIOD_ID_PATTERNS: Partial<Record<CollectionName, RegExp>> = {
+  profile: /^\d{4}$/,
+  homeOffice: /^\d{4}$/,
+  counters: /^\d{4}-\d{2}$/,
+};
 
 function allowNull(predicate: Predicate): Predicate {
   return (value) => value === null || predicate(value);
+}
+
+function allowUndefined(predicate: Predicate): Predicate {
+  return (value) => value === undefined || predicate(value);
 }
 
 function matchOneOf(...allowedValues: unknown[]): Predicate {
@@ -57,7 +79,7 @@ const EXPENSE_FIELDS: Shape<ExpensePayload> = {
   ...MONEY_FIELDS,
   payee: isText,
   categoryId: allowNull(isText),
-  businessUsePct: isInteger,
+  businessUsePct: isPercent,
   receiptId: allowNull(isText),
 };
 
@@ -94,13 +116,24 @@ const hasDraftFields = matchShape<{ status: string; createdAt: number; discarded
   discardedAt: allowNull(isInteger),
 });
 
+const hasCaptureDetails = matchShape<CaptureDetails>({
+  sourceText: allowUndefined(isText),
+  alternativeAmountsCents: allowUndefined((value) => Array.isArray(value) && value.every(isInteger)),
+  isPossibleDuplicate: allowUndefined(isBoolean),
+  importId: allowUndefined(isText),
+});
+
 function isDraft(value: unknown): boolean {
   if (!isObject(value) || !hasDraftFields(value)) return false;
-  if (value.kind !== 'conflict') return isProposal(value) && CONFIRMED_FIELDS.source(value.source);
+  if (value.kind !== 'conflict') {
+    return isProposal(value) && hasCaptureDetails(value) && CONFIRMED_FIELDS.source(value.source);
+  }
   const { payload } = value;
   return (
     isObject(payload) &&
     isCollectionName(payload.collection) &&
+    isObject(payload.record) &&
+    payload.record.kind !== 'conflict' &&
     isValidRecord(payload.collection, payload.record)
   );
 }
@@ -146,12 +179,12 @@ const RECORD_PREDICATES: Record<CollectionName, Predicate> = {
     placedInService: isDate,
     method: matchOneOf('MACRS', 'SL', 'S179'),
     lifeYears: matchOneOf(...RECOVERY_YEARS),
-    businessUsePct: isInteger,
+    businessUsePct: isPercent,
     s179Cents: isInteger,
     retiredOn: allowNull(isDate),
     receiptId: allowNull(isText),
   }),
-  homeOffice: matchShape<RecordTypes['homeOffice']>({ squareFeet: isInteger, monthCount: isInteger }),
+  homeOffice: matchShape<RecordTypes['homeOffice']>({ squareFeet: isCount, monthCount: isCount }),
   k1: matchShape<RecordTypes['k1']>({
     year: isInteger,
     entityName: isText,
@@ -169,8 +202,8 @@ const RECORD_PREDICATES: Record<CollectionName, Predicate> = {
     filingStatus: matchOneOf(...FILING_STATUSES),
     isCaliforniaResident: isBoolean,
     vehicleMethod: matchOneOf('standardMileage', 'actualCosts'),
-    vehicleBusinessUsePct: isInteger,
-    qualifyingChildCount: isInteger,
+    vehicleBusinessUsePct: isPercent,
+    qualifyingChildCount: isCount,
     isSpecifiedServiceBusiness: isBoolean,
     isTippedOccupation: isBoolean,
     isCaliforniaLlc: isBoolean,
@@ -190,15 +223,21 @@ const RECORD_PREDICATES: Record<CollectionName, Predicate> = {
     expectedProfitCents: allowNull(isInteger),
     paymentTarget: matchOneOf('fullEstimate', 'safeHarbor'),
   }),
-  counters: matchShape<RecordTypes['counters']>({ expensesConfirmed: isInteger, voiceCaptures: isInteger }),
+  counters: matchShape<RecordTypes['counters']>({ expensesConfirmed: isCount, voiceCaptures: isCount }),
 };
 
 export function isCollectionName(value: unknown): value is CollectionName {
   return COLLECTION_NAMES.includes(value as CollectionName);
 }
 
+function isValidId(collection: CollectionName, id: unknown): boolean {
+  return (
+    typeof id === 'string' && (PERIOD_ID_PATTERNS[collection]?.test(id) ?? !UNUSABLE_ID_PATTERN.test(id))
+  );
+}
+
 function isValidRecord(collection: CollectionName, value: unknown): boolean {
-  return isObject(value) && isText(value.id) && RECORD_PREDICATES[collection](value);
+  return isObject(value) && isValidId(collection, value.id) && RECORD_PREDICATES[collection](value);
 }
 
 const hasVersionFields = matchShape<Version>({
@@ -212,5 +251,14 @@ const hasVersionFields = matchShape<Version>({
 export function isValidVersion(collection: CollectionName, id: string, value: unknown): value is Version {
   if (!hasVersionFields(value)) return false;
   const { data, deleted } = value as Version;
-  return deleted || (isValidRecord(collection, data) && (data as { id: string }).id === id);
+  if (deleted) return isValidId(collection, id);
+  return isValidRecord(collection, data) && (data as { id: string }).id === id;
+}
+
+export function isValidRemoteVersion(
+  collection: CollectionName,
+  id: string,
+  value: unknown,
+): value is RemoteVersion {
+  return isValidVersion(collection, id, value) && isInteger((value as RemoteVersion).sequence);
 }

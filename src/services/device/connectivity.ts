@@ -1,5 +1,12 @@
+import { addEventListener, configure } from '@react-native-community/netinfo';
+
 import type { Connectivity } from '../connectivity';
 
 export function createDeviceConnectivity(): Connectivity {
-  return {};
+  // By default NetInfo polls a Google URL on iOS.
+  configure({ reachabilityShouldRun: () => false });
+  return {
+    // An unknown state (null) counts as connected: a failed push is retried, but a skipped one is not.
+    subscribe: (onChange) => addEventListener(({ isConnected }) => onChange(isConnected !== false)),
+  };
 }

@@ -1,0 +1,23 @@
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
+import { initializeFirestore, type Firestore } from 'firebase/firestore';
+import { getFunctions, type Functions } from 'firebase/functions';
+
+export interface FirebaseConnection {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+export function connectToFirebase(
+  options: FirebaseOptions,
+  persistence: Persistence,
+  appName?: string,
+): FirebaseConnection {
+  const app = initializeApp(options, { name: appName ?? 'milepenny', automaticDataCollectionEnabled: false });
+  return {
+    auth: initializeAuth(app, { persistence }),
+    firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
+    functions: getFunctions(app),
+  };
+}
