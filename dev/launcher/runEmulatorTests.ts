@@ -16,7 +16,7 @@ const jestArguments = process.argv.slice(2).map((argument) => JSON.stringify(arg
 const jestCommand = ['jest --selectProjects emulator --runInBand', ...jestArguments].join(' ');
 const { status } = spawnSync(
   'firebase',
-  ['emulators:exec', ...cliArguments, '--log-verbosity=QUIET', jestCommand],
+  ['emulators:exec', ...cliArguments, '--log-verbosity=SILENT', jestCommand],
   {
     env: environment,
     stdio: 'inherit',

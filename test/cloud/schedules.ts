@@ -1,5 +1,5 @@
 // Random schedules of edits and failures on three phones, and the properties that must hold afterwards.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { COLLECTION_NAMES } from '@/domain/ledger/books';
 import { putRecord } from '@/domain/ledger/changes';

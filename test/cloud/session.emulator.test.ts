@@ -7,9 +7,9 @@ import { setUpEmulators } from './emulators';
 
 // Node resolves firebase/auth to a build without React Native persistence, so this selects the one that a phone runs.
 jest.mock('firebase/auth', () => {
-  const path = require('node:path');
+  const path = jest.requireActual('node:path');
   const manifestPath = require.resolve('@firebase/auth/package.json');
-  return require(path.join(path.dirname(manifestPath), require(manifestPath)['react-native']));
+  return jest.requireActual(path.join(path.dirname(manifestPath), jest.requireActual(manifestPath)['react-native']));
 });
 
 const mockSecureValues = new Map();

@@ -1,6 +1,6 @@
 import { setTimeout as wait } from 'node:timers/promises';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
 import { getFirestore } from 'firebase-admin/firestore';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { isValidRemoteVersion, isValidVersion } from './validation';
 import { buildExpense, buildExpenseDraft, buildTrip } from '../../../dev/sampleBooks/builders';
