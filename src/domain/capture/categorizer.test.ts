@@ -52,6 +52,8 @@ describe('built-in rules', () => {
     ['a store over a generic keyword', 'Staples', 'supplies', 'office'],
     ['a restaurant over any keyword', 'Panera', 'talked about ads', 'meals'],
     ['a utility over any keyword', 'PG&E', 'gas', 'utilities'],
+    ['the merchant over the occasion', 'Uber', 'ride to the client dinner', 'travel'],
+    ['the merchant over a job’s name', 'Lowe’s', 'hotel job', 'supplies'],
     ['the longest keyword', '', 'gas bill', 'utilities'],
     ['the first keyword', '', 'paint for the hotel', 'supplies'],
     ['no keyword inside a merchant name', 'Sherwin-Williams', 'PPG PAINTS', 'supplies'],

@@ -21,6 +21,9 @@ const OVERRIDABLE_CATEGORY_IDS: ReadonlySet<BuiltInCategoryId> = new Set([
   'carInsurance',
 ]);
 
+const OCCASION_PREPOSITIONS = new Set(['to', 'with', 'about', 'near', 'before', 'after', 'during']);
+const OCCASION_NOUNS = new Set(['job', 'project', 'remodel', 'shoot', 'gig']);
+
 interface AnalyzedText {
   words: string[];
   merchant: Merchant | undefined;
@@ -49,19 +52,28 @@ function matchUserRule(index: PhraseIndex<string>, { words, merchant }: Analyzed
     .sort((left, right) => right.end - right.start - (left.end - left.start))[0]?.value;
 }
 
-function matchKeyword({ otherWords }: AnalyzedText, isSpecific: boolean): BuiltInCategoryId | undefined {
-  return listKeywordMatches(otherWords).find(({ value }) => value.isSpecific === isSpecific)?.value
-    .categoryId;
+function matchKeyword(words: readonly string[], isSpecific: boolean): BuiltInCategoryId | undefined {
+  return listKeywordMatches(words).find(({ value }) => value.isSpecific === isSpecific)?.value.categoryId;
+}
+
+/** Drops the occasion from "ride to the client dinner" and "the hotel job". */
+function selectPurchaseWords(words: readonly string[]): readonly string[] {
+  const end = words.findIndex(
+    (word, index) => OCCASION_PREPOSITIONS.has(word) || OCCASION_NOUNS.has(words[index + 1] ?? ''),
+  );
+  return end < 0 ? words : words.slice(0, end);
 }
 
 function matchBuiltInRule(payee: AnalyzedText, details: AnalyzedText): BuiltInCategoryId | undefined {
-  const payeeCategoryId = payee.merchant?.categoryId ?? matchKeyword(payee, true);
+  const payeeCategoryId = payee.merchant?.categoryId ?? matchKeyword(payee.otherWords, true);
   if (payeeCategoryId && !OVERRIDABLE_CATEGORY_IDS.has(payeeCategoryId)) return payeeCategoryId;
+  const purchaseWords = selectPurchaseWords(details.otherWords);
   return (
-    matchKeyword(details, true) ??
+    matchKeyword(purchaseWords, true) ??
     payeeCategoryId ??
     details.merchant?.categoryId ??
-    matchKeyword(details, false)
+    matchKeyword(purchaseWords, false) ??
+    matchKeyword(details.otherWords, true)
   );
 }
 

@@ -20,6 +20,7 @@ test.each([
   ['PAYPAL *ADOBE', 'Adobe'],
   ['UBER *EATS', 'Uber Eats'],
   ['PURCHASE AUTHORIZED ON 06/27 SHELL 57444120 PHOENIX AZ', 'Shell'],
+  ['SHELL OIL 57444120', 'Shell'],
   ['TARGET T-1234', 'Target'],
   ['76', '76'],
 ])('%s names %s', (text, expectedName) => {
@@ -46,10 +47,11 @@ test('every name and alias resolves to its own merchant', () => {
 });
 
 test('the table refers only to built-in categories and listed names', () => {
-  const referencedNames = [...Object.keys(merchantData.aliases), ...merchantData.ambiguousNames];
+  const spellings = [...NAMES, ...Object.values(merchantData.aliases).flat()];
 
   expect(Object.keys(merchantData.namesByCategory).filter((key) => !isBuiltInCategoryId(key))).toEqual([
     'uncategorized',
   ]);
-  expect(referencedNames.filter((name) => !NAMES.includes(name))).toEqual([]);
+  expect(Object.keys(merchantData.aliases).filter((name) => !NAMES.includes(name))).toEqual([]);
+  expect(merchantData.ambiguousNames.filter((name) => !spellings.includes(name))).toEqual([]);
 });

@@ -26,7 +26,9 @@ const PREFIX_WORDS = new Set(
 );
 
 /** What may follow a merchant's name without making it another business's name. */
-const SUFFIX_WORDS = new Set(splitWords('co com corp corporation inc llc online so store stores t us usa'));
+const SUFFIX_WORDS = new Set(
+  splitWords('co com corp corporation gas inc llc oil online station store stores t us usa'),
+);
 
 /** "B&H Photo" is also printed as "B H PHOTO" and "BHPHOTO". */
 function listSpellings(name: string): string[][] {

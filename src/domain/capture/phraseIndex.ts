@@ -43,6 +43,18 @@ export function createPhraseIndex<Value>(entries: readonly IndexEntry<Value>[]):
   return index;
 }
 
+/** Returns the longest phrase that starts at `words[start]`. */
+export function matchPhraseAt<Value>(
+  index: PhraseIndex<Value>,
+  words: readonly string[],
+  start: number,
+): PhraseMatch<Value> | undefined {
+  const entry = index
+    .get(words[start]!)
+    ?.find((candidate) => candidate.words.every((word, offset) => word === words[start + offset]));
+  return entry && { value: entry.value, start, end: start + entry.words.length };
+}
+
 /** Returns the longest phrase at each position, left to right, without overlaps. */
 export function listPhraseMatches<Value>(
   index: PhraseIndex<Value>,
@@ -50,13 +62,10 @@ export function listPhraseMatches<Value>(
 ): PhraseMatch<Value>[] {
   const matches: PhraseMatch<Value>[] = [];
   let start = 0;
-  const isAtStart = (entry: IndexEntry<Value>): boolean =>
-    entry.words.every((word, offset) => word === words[start + offset]);
   while (start < words.length) {
-    const entry = index.get(words[start]!)?.find(isAtStart);
-    const end = start + (entry?.words.length ?? 1);
-    if (entry) matches.push({ value: entry.value, start, end });
-    start = end;
+    const match = matchPhraseAt(index, words, start);
+    if (match) matches.push(match);
+    start = match?.end ?? start + 1;
   }
   return matches;
 }
