@@ -1,7 +1,11 @@
 import type { ScreenTable } from '@/navigation/screenTable';
 
+import { BankImportScreen } from './BankImportScreen';
+
 export type BankImportRoutes = {
   BankImport: undefined;
 };
 
-export const bankImportScreens = {} as ScreenTable<BankImportRoutes>;
+export const bankImportScreens: ScreenTable<BankImportRoutes> = {
+  BankImport: { component: BankImportScreen },
+};
