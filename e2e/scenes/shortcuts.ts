@@ -26,4 +26,8 @@ export const SCENES: Scene[] = [
       await capture('malformed-link-over-form');
     },
   },
+  {
+    query: { scenario: 'empty', link: 'milepenny://capture/voice?text=Shell%2040%20gas' },
+    run: (_user, capture) => capture('siri-draft'),
+  },
 ];
