@@ -40,6 +40,10 @@ export const SCENES: Scene[] = [
       await user.openTab('Taxes');
       await user.press('Export');
       await capture('paywall-export');
+      await user.press('Close');
+      await user.openTab('Settings');
+      await user.press(/^Deduction suggestions/);
+      await capture('paywall-suggestions');
     },
   },
   {

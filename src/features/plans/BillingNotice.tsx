@@ -64,7 +64,7 @@ export function BillingNotice({ type, outcome }: BillingResult): ReactElement {
       <Notice
         tone="accent"
         title="Sign in to restore"
-        message="Plus belongs to your cloud sign-in. Sign in, make sure you’re online, and try again."
+        message="Plus belongs to your cloud sign-in. Sign in with the email you used for it."
         actions={[{ label: 'Open cloud sync', onPress: () => navigation.navigate('Sync') }]}
       />
     );

@@ -37,7 +37,8 @@ function useResumeWhenPaid(): void {
     showToast({ message: 'Milepenny Plus is active' });
     if (reason === 'voice') navigation.replace('Voice', { text });
     else if (reason === 'export') navigation.replace('Export');
-    else if (reason === 'suggestions') navigation.replace('Suggestions');
+    // Suggestions may already be open beneath the Paywall. If it is not, `popTo` acts like `replace`.
+    else if (reason === 'suggestions') navigation.popTo('Suggestions');
     else navigation.goBack();
     if (draftIds) draftActions.confirm(draftIds);
   });

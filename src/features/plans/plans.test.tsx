@@ -35,6 +35,25 @@ describe('the Paywall', () => {
     expect(screen.getByText('All caught up')).toBeOnTheScreen();
   });
 
+  test('a purchase captures the phrase of a voice link that the limit blocked', async () => {
+    const app = await renderApp({
+      records: { counters: [{ id: '2027-01', expensesConfirmed: 0, voiceCaptures: 5 }] },
+      initialUrl: 'milepenny://voice?text=Starbucks%206.45',
+    });
+    expect(screen.getByText(/You’ve used this month’s 5 free voice captures/)).toBeOnTheScreen();
+    await press('Continue with Yearly');
+    await advanceTime();
+    expect(app.listRecords('drafts')).toMatchObject([{ payload: { payee: 'Starbucks', amountCents: 645 } }]);
+  });
+
+  test('a purchase from the suggestions row opens Suggestions, still switched off', async () => {
+    await renderApp();
+    await openTab('Settings');
+    await press(/Deduction suggestions/);
+    await press('Continue with Yearly');
+    expect(screen.getByRole('switch', { name: 'Suggest categories' })).not.toBeChecked();
+  });
+
   test('each unsuccessful request is explained and grants nothing', async () => {
     const app = await openPaywallFromDrafts();
     for (const [result, button, expectedText] of [

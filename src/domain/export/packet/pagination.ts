@@ -17,11 +17,10 @@ export const METRICS = {
   cellPaddingY: 3,
 } as const;
 
-const NARROW_GLYPH_WIDTH = 5.6;
-const WIDE_GLYPH_WIDTH = 8.5;
+/** Typical widths of Helvetica at 11 pixels. `full` is an East Asian character. */
+const GLYPH_WIDTHS = { space: 3.1, regular: 5.6, capital: 8.2, full: 11 } as const;
 
-/** Lowercase Latin letters, digits, spaces and punctuation. */
-const NARROW_GLYPH_PATTERN = /[ -@[-ɏ·’]/g;
+const FIRST_FULL_WIDTH_CHARACTER = '\u2E80';
 
 /** Room for a table's title and header row, and for error in the estimate. */
 const RESERVED_HEIGHT = 96;
@@ -29,11 +28,28 @@ const RESERVED_HEIGHT = 96;
 /** Room for a section's title and introduction. */
 const SECTION_HEADING_HEIGHT = 76;
 
-function estimateLineCount(text: string | undefined, width: number): number {
+function estimateGlyphWidth(character: string): number {
+  if (character >= FIRST_FULL_WIDTH_CHARACTER) return GLYPH_WIDTHS.full;
+  const isAsWideAsCapital = character === 'm' || character === 'w' || character !== character.toLowerCase();
+  return isAsWideAsCapital ? GLYPH_WIDTHS.capital : GLYPH_WIDTHS.regular;
+}
+
+/** Wraps at spaces, and inside a word that is wider than `maxWidth`. */
+function estimateLineCount(text: string | undefined, maxWidth: number): number {
   if (!text) return 0;
-  if (text.length * WIDE_GLYPH_WIDTH <= width) return 1;
-  const wideCount = text.replace(NARROW_GLYPH_PATTERN, '').length;
-  return Math.ceil((wideCount * WIDE_GLYPH_WIDTH + (text.length - wideCount) * NARROW_GLYPH_WIDTH) / width);
+  if (text.length * GLYPH_WIDTHS.full <= maxWidth) return 1;
+  let lineCount = 0;
+  let remainingWidth = 0;
+  for (const word of text.split(/\s+/)) {
+    const wordWidth = sumBy(word, estimateGlyphWidth);
+    if (wordWidth > remainingWidth) {
+      const addedLineCount = Math.ceil(wordWidth / maxWidth);
+      lineCount += addedLineCount;
+      remainingWidth = addedLineCount * maxWidth;
+    }
+    remainingWidth -= wordWidth + GLYPH_WIDTHS.space;
+  }
+  return lineCount;
 }
 
 function estimateCellLineCount(cell: Cell, column: Column): number {
