@@ -104,8 +104,8 @@ export function ScanScreen(): ReactElement {
       {pick.failure && <PickFailureNotice failure={pick.failure} />}
       <ScanFrame />
       <ScanCaption
-        title="Get the whole receipt in"
-        message="Lay it flat, in good light. You check the store, total and date before anything is saved to your books."
+        title="Fit the whole receipt"
+        message="Lay it flat, in good light. You’ll check the store, total and date before it counts."
       />
     </Screen>
   );

@@ -55,7 +55,7 @@ export function useReceiptScan(): ReceiptScan {
   function openReview({ draftId, receipt }: ScanResult): void {
     if (receipt.totalCents === null) {
       navigation.replace('ExpenseForm', { id: draftId });
-      showToast({ message: 'Couldn’t read the total. Fill in the details here.', isError: true });
+      showToast({ message: 'Couldn’t read the total. Type it in.', isError: true });
       return;
     }
     navigation.replace('Drafts');

@@ -53,7 +53,7 @@ export function ScheduleFields({ mode }: { mode: TemplateFormMode }): ReactEleme
         {mode === 'edit' && (
           <SwitchRow
             title="Paused"
-            subtitle="Dates that pass while it’s paused are skipped"
+            subtitle="Skips each date until you resume"
             isOn={!values.isActive}
             onChange={(isPaused) => setFieldValue('isActive', !isPaused)}
           />

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useShowToast } from '@/components/overlays';
 import { useShowUndoToast } from '@/components/useWriteAction';
-import { formatDate } from '@/domain/format';
 import { createExpensePayload } from '@/domain/ledger/drafts';
 import { findEntry, toProposal } from '@/domain/ledger/entries';
 import { MAX_NAME_LENGTH } from '@/domain/ledger/limits';
@@ -71,7 +70,7 @@ export function TemplateFormScreen(): ReactElement {
       const reviewAction = { label: 'Review', onPress: () => navigation.navigate('Drafts') };
       showToast({ message: `${name} saved, and due now`, actions: [reviewAction] });
     } else {
-      showUndoToast(isActive ? `${name} saved, next on ${formatDate(nextDate)}` : `${name} paused`, undo);
+      showUndoToast(`${name} ${isActive ? 'saved' : 'paused'}`, undo);
     }
   }
 

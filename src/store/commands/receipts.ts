@@ -2,9 +2,7 @@ import { listReceiptIds } from '@/domain/ledger/receiptIds';
 import type { MediaStore } from '@/services/mediaStore';
 
 import type { AppStore } from '../appStore';
-import { KEY_PREFIX } from '../persistence/layout';
-
-const DAMAGED_KEY_PREFIX = `${KEY_PREFIX}damaged/`;
+import { DAMAGED_KEY_PREFIX } from '../persistence/layout';
 
 /** Removes the images that no record refers to. Call it only while no form, scan, restore or Undo holds one. */
 export async function removeUnusedReceipts(store: AppStore, mediaStore: MediaStore): Promise<void> {

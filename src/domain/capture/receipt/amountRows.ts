@@ -46,7 +46,7 @@ const ROLE_PATTERNS: readonly (readonly [Role, RegExp])[] = [
     /s[uo]?[bh]t[oa]?t|subttl|su.total|^.ubtotal|(before|pre|excl[a-z]*)tax|^net(total|sales?|amount|$)/,
   ],
   ['subtotal', /(items?|food|bar|beverage|liquor|merchandise|parts|labor|seat|taxable)total|totalitems?/],
-  ['total', /total(incl|with|w(?=tax|tip)|after|and(?=tip)|plus)/],
+  ['total', /total((tax)?incl|with|w(?=tax|tip)|after|and(?=tip)|plus)/],
   ['discount', /sav(ings?|ed)|discount|coupon|promo/],
   [
     'tip',
@@ -62,7 +62,7 @@ const ROLE_PATTERNS: readonly (readonly [Role, RegExp])[] = [
     'total',
     /^(due|bal|balance|pleasepay|youpay|topay|youowe)$|(amount|amt)(charged|paid|refunded)|refundamount/,
   ],
-  ['fee', /fee|surcharge|s(ervi|v)ce?ch|shipping|delivery|donation|rounding|roundup|mandate/],
+  ['fee', /(?<!of)fee|surcharge|s(ervi|v)ce?ch|shipping|delivery|donation|rounding|roundup|mandate/],
   [
     'payment',
     /visa|mastercard|amex|americanexpress|discover|credit|debit|payment|paid|(apple|google)pay|paypal/,
@@ -75,7 +75,10 @@ const SUGGESTION_HEADING_PATTERN = /suggest|tipguide|gratuityguide|quickguide|ti
 
 /** Returns the letters before the row's last amount. In "Tax 0.80 Total 10.80" they are "total". */
 function extractLabel(text: string): string {
-  const segments = text.split(/\d[.,]\d\d(?!\d|[^ ]*%| %)/).slice(0, -1);
+  const segments = text
+    .replace(/total ?\+/i, 'total plus')
+    .split(/\d[.,]\d\d(?!\d|[^ ]*%| %)/)
+    .slice(0, -1);
   const labels = segments.map(extractLetters).filter((letters) => letters.length >= 3);
   return labels.pop() ?? extractLetters(text);
 }

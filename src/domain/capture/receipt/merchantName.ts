@@ -107,6 +107,12 @@ function findHeaderName(rows: readonly Row[]): string | null {
   const candidates = listCandidates(rows);
   const best = [...candidates].sort((left, right) => right.score - left.score)[0];
   if (!best || best.score <= 0) return null;
+  // A logo often shows only part of the name that is printed below it.
+  const fullName = candidates.find(
+    ({ name, rowIndex }) =>
+      rowIndex > best.rowIndex && extractLetters(name).includes(extractLetters(best.name)),
+  )?.name;
+  if (fullName && !findMerchant(best.name)) return fullName;
   const upper = candidates.find((candidate) => isContinuation(candidate, best));
   const lower = candidates.find((candidate) => isContinuation(best, candidate));
   return upper ? `${upper.name} ${best.name}` : [best.name, lower?.name].join(' ').trim();

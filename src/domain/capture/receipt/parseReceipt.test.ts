@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import fixtures from './fixtures/receipts.json';
 import { parseReceipt } from './parseReceipt';
@@ -61,6 +61,9 @@ describe('the total', () => {
     ['may have full-width punctuation and no spaces', ['Total：＄12．50'], 1250],
     ['is negative with a negative subtotal', ['SUBTOTAL|-29.99', 'TAX|-2.47', 'TOTAL|32.46-'], -3246],
     ['is negative under a refund heading', ['*** REFUND ***', 'TOTAL|32.46'], -3246],
+    ['may be labelled as including the tip', ['Amount|40.00', 'Total + Tip|48.00'], 4800],
+    ['is positive above a refund policy', ['Total|18.00', 'REFUND', 'within 30 days'], 1800],
+    ['is positive for a return flight', ['Outbound', 'Return', 'Total|218.98'], 21898],
     ['is positive after a separating dash', ['Total -$12.50'], 1250],
     ['is positive for a returned rental car', ['Return:|01/08/27 08:41', 'Total|248.77'], 24877],
     ['is positive when the refund line is zero', ['Total|18.00', 'Refund due|0.00'], 1800],
@@ -90,6 +93,8 @@ describe('the date', () => {
   test.each([
     ['12/30/2612:41PM', '2026-12-30'],
     ['12/30/20268:05', '2026-12-30'],
+    ['12/30/261241', '2026-12-30'],
+    ['12/3012026', '2026-12-30'],
     ['Check#4812/30/26', '2026-12-30'],
     ['2026-12-30 13:05', '2026-12-30'],
     ['30.12.2026', '2026-12-30'],
@@ -128,6 +133,7 @@ describe('the merchant', () => {
     [['SHELL BEACH CAFE'], 'Shell Beach Cafe'],
     [['The UPS Store #2210'], 'The UPS Store'],
     [['GOLDEN LOTUS', 'CHINESE RESTAURANT'], 'Golden Lotus Chinese Restaurant'],
+    [['MARLO', 'Marlow and Sons'], 'Marlow and Sons'],
     [['1800 Tavern', '1800 Main St'], '1800 Tavern'],
     [['12 Main St', 'Soup|4.00', 'Thank you for dining at Marlow!'], 'Marlow'],
     [['12 Main St', 'Soup|4.00', 'www.panerabread.com'], 'Panera'],

@@ -64,10 +64,13 @@ function scoreAlignment(amount: TextLine, labels: readonly TextLine[]): number[]
   for (const label of labels.filter(({ left, width }) => left + width < getCenterX(amount))) {
     const offsetX = getCenterX(amount) - getCenterX(label);
     const offsetY = getCenterY(amount) - getCenterY(label);
-    CANDIDATE_SLOPES.forEach((slope, index) => {
-      const score = 1 - Math.abs(offsetY - slope * offsetX) / (amount.height / 2);
-      if (score > scores[index]!) scores[index] = score;
-    });
+    // Both are measured in indexes of `CANDIDATE_SLOPES`.
+    const center = (offsetY / offsetX + MAX_SLOPE) / SLOPE_STEP;
+    const tolerance = amount.height / 2 / offsetX / SLOPE_STEP;
+    const endIndex = Math.min(center + tolerance, scores.length);
+    for (let index = Math.max(0, Math.ceil(center - tolerance)); index < endIndex; index += 1) {
+      scores[index] = Math.max(scores[index]!, 1 - Math.abs(index - center) / tolerance);
+    }
   }
   return scores;
 }

@@ -24,8 +24,8 @@ const MAX_SALES_TAX_RATE = 0.12;
 const ADJUSTMENT_ROLES: readonly Role[] = ['tax', 'tip', 'fee', 'discount'];
 const SETTLEMENT_ROLES: readonly Role[] = ['payment', 'cash', 'change', 'cashBack'];
 
-const REFUND_LABEL_PATTERN =
-  /^\W*(refund|return) ?(receipt|transaction)?\W*$|^\W*(total ?refund|refund ?(total|amount|due))\W*(?!0\.00)\b\d/i;
+const REFUND_HEADING_PATTERN = /^\W*(refund ?(receipt|transaction)?|return ?transaction)\W*$/i;
+const REFUND_TOTAL_PATTERN = /^\W*(total ?refund|refund ?(total|amount|due))\W*(?!0\.00)\b\d/i;
 
 function listAmountsWithRole(rows: readonly AmountRow[], role: Role): Cents[] {
   return rows.filter((row) => row.role === role && row.amountCents > 0).map((row) => row.amountCents);
@@ -151,13 +151,22 @@ function removeCashBack(rows: readonly AmountRow[], totalCents: Cents): Cents {
   return rows.some((row) => row.amountCents === purchaseCents) ? purchaseCents : totalCents;
 }
 
+/** A heading counts only above the total, because the refund policy is printed below it. */
+function hasRefundLabel(rows: readonly Row[]): boolean {
+  return rows.some(
+    ({ text }, index) =>
+      REFUND_TOTAL_PATTERN.test(text) ||
+      (REFUND_HEADING_PATTERN.test(text) && hasTotalLabel(rows.slice(index))),
+  );
+}
+
 /** A dash alone is not enough, because it also separates a label from its amount. */
 function isRefund(rows: readonly Row[], amountRows: readonly AmountRow[], totalCents: Cents): boolean {
   const totalRows = amountRows.filter((row) => row.amountCents === totalCents && row.role === 'total');
   const hasNegativeTotal = totalRows.length > 0 && totalRows.every((row) => row.isNegative);
   const hasNegativeSubtotal = amountRows.some((row) => row.role === 'subtotal' && row.isNegative);
   return (
-    rows.some((row) => REFUND_LABEL_PATTERN.test(row.text)) ||
+    hasRefundLabel(rows) ||
     (hasNegativeTotal && (hasNegativeSubtotal || rows.some((row) => /refund|return/i.test(row.text))))
   );
 }
