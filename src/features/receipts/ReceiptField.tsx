@@ -84,7 +84,7 @@ export function ReceiptField(): ReactElement {
       {imageWrite.isError && (
         <Notice
           tone="negative"
-          message="The photo couldn’t be saved. Your phone may be out of storage. You can still save the expense without it."
+          message="The photo couldn’t be saved. Your phone may be out of storage. You can still save without it."
           actions={[{ label: 'Try again', onPress: () => storeImage(imageWrite.variables) }]}
         />
       )}
