@@ -33,7 +33,7 @@ export function KeywordRuleFormScreen(): ReactElement {
       storedRule && storedRule.id !== rule.id ? [deleteRecord('keywordRules', storedRule.id)] : [];
     const undo = await store.commit(() => [putRecord('keywordRules', rule), ...removals]);
     navigation.goBack();
-    showUndoToast(`Rule for ${rule.keyword} saved`, undo);
+    showUndoToast('Rule saved', undo);
   }
 
   return (

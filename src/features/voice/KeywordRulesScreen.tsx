@@ -62,7 +62,7 @@ export function KeywordRulesScreen(): ReactElement {
 
   async function deleteRule(rule: KeywordRule): Promise<void> {
     const undo = await runWrite(() => removeRecord(store, 'keywordRules', rule.id));
-    if (undo) showUndoToast(`Rule for ${rule.keyword} deleted`, undo);
+    if (undo) showUndoToast('Rule deleted', undo);
   }
 
   if (rules.length === 0) {

@@ -45,29 +45,45 @@ function isHouseNumber(terms: readonly Term[], index: number): boolean {
   );
 }
 
+/** True for "invoice 1042", "the 76 station" and "at 8". */
+function isIdentifier(previous: Term | undefined): boolean {
+  if (!previous || previous.endsClause) return false;
+  return IDENTIFIER_WORDS.has(previous.word) || DETERMINERS.has(previous.word) || previous.word === 'at';
+}
+
+/** True for "the big one", "lunch for two" and "2 by 4". */
+function isSmallCount(terms: readonly Term[], index: number): boolean {
+  const { number, word } = terms[index]!;
+  const previousWord = terms[index - 1]?.word;
+  const isDimension =
+    previousWord === 'by' ||
+    (terms[index + 1]?.word === 'by' && /^(\d|four|six)/.test(terms[index + 2]?.word ?? ''));
+  const isSpelledAfterFor = previousWord === 'for' && !/\d/.test(word);
+  return word === 'one' || (number!.value < 10 && (isDimension || isSpelledAfterFor));
+}
+
+/** True for "bought 20 stamps". False for "Lowe's 45 screws", which is merchant, amount and description. */
+function isItemCount(terms: readonly Term[], index: number): boolean {
+  const { number, endsClause } = terms[index]!;
+  const [previous, next] = [terms[index - 1], terms[index + 1]];
+  if (endsClause || !next || !isPlainWord(next) || next.word === 'and' || hasAmountCue(terms, index))
+    return false;
+  const isPlural = /[^sa]s$/.test(next.word);
+  if (!isPlural) return next.word === 'of' || previous?.cue === 'purchase';
+  const followsPayee = previous !== undefined && !previous.cue;
+  return !followsPayee || number!.value < 10;
+}
+
 /** True for a number without a unit that is a quantity, a time, an address or an identifier. */
 export function isOtherNumber(terms: readonly Term[], index: number): boolean {
-  const { number, word, endsClause } = terms[index]!;
+  const { number, endsClause } = terms[index]!;
   const previous = terms[index - 1];
-  const next = endsClause ? undefined : terms[index + 1];
   if (!number || number.unit) return false;
-  if (QUANTITY_UNITS.has(next?.word ?? '') || isHouseNumber(terms, index)) return true;
+  const hasQuantityUnit = !endsClause && QUANTITY_UNITS.has(terms[index + 1]?.word ?? '');
+  if (hasQuantityUnit || isHouseNumber(terms, index)) return true;
   if (number.format === 'decimal') return false;
   if (number.format !== 'integer') return TIME_PREPOSITIONS.has(previous?.word ?? '');
-  if (word === 'one' || (IDENTIFIER_WORDS.has(previous?.word ?? '') && !previous!.endsClause)) return true;
-  if (DETERMINERS.has(previous?.word ?? '') || previous?.word === 'at') return true;
-  // "Lunch for two", "2 by 4".
-  if (
-    number.value < 10 &&
-    ((previous?.word === 'for' && !/\d/.test(word)) || previous?.word === 'by' || next?.word === 'by')
-  )
-    return true;
-  if (!isPlainWord(next) || next!.word === 'and' || hasAmountCue(terms, index)) return false;
-  // Between a merchant and a description, a number is the amount: "Lowe's 45 screws".
-  const followsPayee = previous !== undefined && !previous.cue;
-  return /[^sa]s$/.test(next!.word)
-    ? !followsPayee || number.value < 10
-    : next!.word === 'of' || previous?.cue === 'purchase';
+  return isIdentifier(previous) || isSmallCount(terms, index) || isItemCount(terms, index);
 }
 
 function hasAmountCue(terms: readonly Term[], index: number): boolean {

@@ -43,23 +43,25 @@ function removeTrailingWords(terms: Term[], replacement: Term): void {
   else if (terms[keptCount - 1]?.word === replacement.word) terms.length = keptCount - 1;
 }
 
+/** Before an ordinary word, "no" and "actually" correct nothing: "$40, no receipt". */
+function isOrdinaryUse(markers: readonly Term[], next: Term): boolean {
+  const isWeakMarker = markers.length === 1 && /^(no|actually|wait)$/.test(markers[0]!.word);
+  return isWeakMarker && isPlainWord(next) && !isCapitalized(next);
+}
+
 export function applyCorrections(terms: readonly Term[]): Term[] {
   const result: Term[] = [];
   let markers: Term[] = [];
   terms.forEach((term, index) => {
-    const precedesNumber = term.cue !== undefined && terms[index + 1]?.number !== undefined;
-    if (term.cue === 'correction' || (markers.length > 0 && precedesNumber)) {
+    // In "$30, no, it was $35", "it was" belongs to the marker.
+    const introducesNumber =
+      term.cue !== undefined && terms[index + 1]?.number !== undefined && result.some(({ number }) => number);
+    if (term.cue === 'correction' || (markers.length > 0 && introducesNumber)) {
       markers.push(term);
       return;
     }
-    // Before an ordinary word, "no" and "actually" correct nothing: "$40, no receipt".
-    const isOrdinaryUse =
-      markers.length === 1 &&
-      /^(no|actually|wait)$/.test(markers[0]!.word) &&
-      isPlainWord(term) &&
-      !isCapitalized(term);
     if (markers.length === 0) result.push(term);
-    else if (isOrdinaryUse) result.push({ ...markers[0]!, cue: 'preposition' }, term);
+    else if (isOrdinaryUse(markers, term)) result.push({ ...markers[0]!, cue: 'preposition' }, term);
     else if (!replaceEarlierTerm(result, term)) {
       if (!term.number && !term.date) removeTrailingWords(result, term);
       result.push(term);

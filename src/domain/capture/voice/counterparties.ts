@@ -24,7 +24,7 @@ function selectNameTerms(segment: Segment): Term[] {
   const knownIndex = terms.findIndex((term) => term.name);
   const next = terms[knownIndex + 1];
   if (knownIndex >= 0) {
-    // "My Amazon card" and "Apple Pay" are payment methods.
+    // "My Amazon card" is a payment method.
     if (next?.word === 'card' || next?.word === 'credit') return [];
     const isWholeName =
       terms[knownIndex]!.name!.isSeller || terms.length === 1 || (next && isDescriptive(next));
