@@ -28,11 +28,7 @@ export function SourceControl({
   );
 }
 
-export function SourceRow({
-  figure,
-  action,
-  ...rowProps
-}: SourceProps & RowContentProps & { hasChevron?: boolean }): ReactElement {
+export function SourceRow({ figure, action, ...rowProps }: SourceProps & RowContentProps): ReactElement {
   return (
     <SourceControl
       figure={figure}

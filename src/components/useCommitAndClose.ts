@@ -5,7 +5,7 @@ import { useAppStore } from '@/store/hooks';
 
 import { useShowUndoToast } from './useWriteAction';
 
-/** Returns a function for a `FormScreen` exit: it writes `changes`, closes the form and offers Undo. */
+/** Returns a function that writes `changes`, closes the screen and offers Undo. It rejects if the write fails. */
 export function useCommitAndClose(): (changes: readonly Change[], message: string) => Promise<void> {
   const store = useAppStore();
   const navigation = useNavigation();

@@ -1,18 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { StatusLabel } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { CardSegment, ListCard } from '@/components/Card';
+import { ListCard } from '@/components/Card';
+import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
 import { FigureRow } from '@/components/FigureRow';
-import { HeaderYearSelector } from '@/components/HeaderYearSelector';
 import { ListRow } from '@/components/ListRow';
 import { NoRatesState } from '@/components/NoRatesState';
-import { CONTENT_PADDING, Screen } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/Section';
 import { FigureCard } from '@/components/SourceControls';
+import { YearSelector } from '@/components/YearSelector';
 import { getYear } from '@/domain/dates';
 import { formatMoney, formatShortMoney, joinDetails } from '@/domain/format';
 import type { Asset } from '@/domain/ledger/records';
@@ -26,7 +25,6 @@ import {
 import type { YearEstimate } from '@/domain/tax/yearEstimate';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useBooks, useCollection, useSelectedYear, useYearEstimate } from '@/store/hooks';
-import { SPACING } from '@/theme/metrics';
 
 import { BonusSwitch } from './BonusSwitch';
 
@@ -63,7 +61,7 @@ function AssetList({ assets, yearEstimate }: { assets: Asset[]; yearEstimate: Ye
     ]),
   );
   const header = (
-    <View style={styles.header}>
+    <>
       <FigureCard figure={describeFederalDepreciation(year, fullYear)} />
       <ListCard>
         {profile.isCaliforniaResident && (
@@ -72,20 +70,14 @@ function AssetList({ assets, yearEstimate }: { assets: Asset[]; yearEstimate: Ye
         <BonusSwitch year={year} />
       </ListCard>
       <SectionHeader title="Your assets" detail={`Federal, ${year}`} />
-    </View>
+    </>
   );
   return (
-    <FlashList
-      data={assets}
-      keyExtractor={(asset) => asset.id}
-      renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === assets.length - 1}>
-          <AssetRow asset={item} row={rowsById.get(item.id)} />
-        </CardSegment>
-      )}
-      ListHeaderComponent={header}
-      contentContainerStyle={CONTENT_PADDING}
-      maintainVisibleContentPosition={{ disabled: true }}
+    <CardList
+      items={assets}
+      getKey={(asset) => asset.id}
+      renderRow={(asset) => <AssetRow asset={asset} row={rowsById.get(asset.id)} />}
+      header={header}
     />
   );
 }
@@ -98,7 +90,7 @@ export function AssetsScreen(): ReactElement {
     left.placedInService < right.placedInService ? 1 : -1,
   );
   const addAction = { label: 'Add an asset', onPress: () => navigation.navigate('AssetForm') };
-  const screenProps = { title: 'Assets', headerAction: <HeaderYearSelector />, hasDisclaimer: true };
+  const screenProps = { title: 'Assets', headerAction: <YearSelector />, hasDisclaimer: true };
 
   if (yearEstimate && assets.length > 0) {
     return (
@@ -123,5 +115,3 @@ export function AssetsScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: SPACING.md, paddingBottom: SPACING.sm } });

@@ -11,7 +11,7 @@ export function BonusSwitch({ year }: { year: number }): ReactElement {
   return (
     <SwitchRow
       title={`Bonus depreciation for ${year}`}
-      subtitle={`A much larger first-year federal deduction for everything you first used in ${year}.`}
+      subtitle={`A larger first-year federal deduction for all your ${year} assets`}
       isOn={useProfile(year).usesBonusDepreciation}
       onChange={(usesBonusDepreciation) =>
         runWrite(() => updateProfile(store, year, { usesBonusDepreciation }))

@@ -26,13 +26,22 @@ interface ScheduleRowProps {
   isEmphasized: boolean;
 }
 
-/** At large text sizes the cells stack, and each names its column. */
+/** Two amounts this large do not fit side by side on a narrow phone. */
+const MIN_STACKED_BASIS_CENTS = 100_000_000;
+
+function useIsStacked(columns: readonly ScheduleColumn[]): boolean {
+  return (
+    useIsLargeText() || columns.some(({ schedule }) => schedule.businessBasisCents >= MIN_STACKED_BASIS_CENTS)
+  );
+}
+
+/** Stacked cells each name their column. */
 function ScheduleRow({ label, columns, describe, isEmphasized }: ScheduleRowProps): ReactElement {
-  const isLargeText = useIsLargeText();
+  const isStacked = useIsStacked(columns);
   const variant = isEmphasized ? 'bodyStrong' : 'body';
   return (
-    <RowFrame style={isLargeText ? styles.stackedRow : styles.row}>
-      <Text variant={variant} isTabular style={!isLargeText && styles.rowLabel}>
+    <RowFrame style={isStacked ? styles.stackedRow : styles.row}>
+      <Text variant={variant} isTabular style={!isStacked && styles.rowLabel}>
         {label}
       </Text>
       {columns.map(({ jurisdiction, schedule }) => {
@@ -42,10 +51,10 @@ function ScheduleRow({ label, columns, describe, isEmphasized }: ScheduleRowProp
           <Touchable
             aria-label={`${figure.label}, ${amount}`}
             onPress={openSheet}
-            style={[styles.cell, !isLargeText && styles.column]}
+            style={[styles.cell, !isStacked && styles.column]}
           >
-            {isLargeText && <Caption>{JURISDICTION_LABELS[jurisdiction]}</Caption>}
-            <Text variant={variant} isTabular numberOfLines={1} adjustsFontSizeToFit>
+            {isStacked && <Caption>{JURISDICTION_LABELS[jurisdiction]}</Caption>}
+            <Text variant={variant} isTabular>
               {amount}
             </Text>
           </Touchable>
@@ -64,11 +73,11 @@ export function ScheduleTable({
   columns: readonly ScheduleColumn[];
   selectedYear: number;
 }): ReactElement {
-  const isLargeText = useIsLargeText();
+  const isStacked = useIsStacked(columns);
   const years = [...new Set(columns.flatMap(({ schedule }) => schedule.years.map((row) => row.year)))];
   return (
     <ListCard>
-      {!isLargeText && (
+      {!isStacked && (
         <RowFrame aria-hidden style={[styles.row, styles.header]}>
           <Caption style={styles.rowLabel}>Year</Caption>
           {columns.map(({ jurisdiction }) => (

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { HeaderYearSelector } from '@/components/HeaderYearSelector';
 import { ListRow } from '@/components/ListRow';
 import { NoRatesState } from '@/components/NoRatesState';
 import { Screen } from '@/components/Screen';
 import { Footnote } from '@/components/Section';
 import { FigureCard } from '@/components/SourceControls';
+import { YearSelector } from '@/components/YearSelector';
 import { formatMoney } from '@/domain/format';
 import type { K1 } from '@/domain/ledger/records';
 import { describeK1Total, describeK1Treatment } from '@/domain/tax/figures/k1Figure';
@@ -63,7 +63,7 @@ export function K1sScreen(): ReactElement {
   return (
     <Screen
       title="K-1 income"
-      headerAction={<HeaderYearSelector />}
+      headerAction={<YearSelector />}
       footer={k1s.length > 0 && <Button {...addAction} />}
       hasDisclaimer
     >

@@ -22,7 +22,7 @@ function getStatusLabel(installment: Installment): ComponentProps<typeof StatusL
     case 'paid':
       if (isLate) return { label: 'Paid late', icon: 'checkmark-circle', tone: 'accent' };
       return {
-        label: outstandingCents > 0 ? 'Minimum paid' : 'Paid',
+        label: outstandingCents > 0 ? 'Min. paid' : 'Paid',
         icon: 'checkmark-circle',
         tone: 'positive',
       };

@@ -28,7 +28,7 @@ export function NextPaymentRows({ payments }: { payments: readonly NextPayment[]
       subtitle={joinDetails(
         `${quarter ? QUARTER_LABELS[quarter] : 'Balance'} for ${year}`,
         overdueCents > 0 && `includes ${formatShortMoney(overdueCents)} overdue`,
-        quarter !== null && minimumCents === 0 && 'optional for now',
+        quarter !== null && minimumCents === 0 && 'optional',
       )}
       hasChevron
       onPress={() => openQuarterlies(year)}

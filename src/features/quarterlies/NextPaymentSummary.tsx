@@ -30,7 +30,6 @@ function AgencyRows({ payment }: { payment: NextPayment }): ReactElement {
             titleColor="primary"
             subtitle={figure.caption}
             value={formatShortMoney(figure.amountCents)}
-            hasChevron
           />
         );
       })}

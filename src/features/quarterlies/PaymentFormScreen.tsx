@@ -1,8 +1,9 @@
 import { useFormikContext } from 'formik';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ListCard } from '@/components/Card';
-import { Chip, ChipGroup } from '@/components/Chip';
+import { Chip } from '@/components/Chip';
 import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { HeadlineField } from '@/components/form/HeadlineField';
@@ -25,6 +26,7 @@ import {
 import { getNearestRates, TAX_YEARS } from '@/domain/tax/rates';
 import { useRouteParams } from '@/navigation/hooks';
 import { useAppStore, useBooks, useProfile, useToday } from '@/store/hooks';
+import { SPACING } from '@/theme/metrics';
 
 const JURISDICTION_OPTIONS = [
   { value: 'federal', label: 'IRS' },
@@ -49,7 +51,7 @@ function AmountChips(): ReactElement | null {
     },
   ];
   return (
-    <ChipGroup>
+    <View style={styles.chips}>
       {suggestions
         .filter(({ amountCents }) => amountCents > 0)
         .map(({ prefix, amountCents }) => (
@@ -59,7 +61,7 @@ function AmountChips(): ReactElement | null {
             onPress={() => setFieldValue('amount', toAmountText(amountCents))}
           />
         ))}
-    </ChipGroup>
+    </View>
   );
 }
 
@@ -134,3 +136,13 @@ export function PaymentFormScreen(): ReactElement {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+  },
+});

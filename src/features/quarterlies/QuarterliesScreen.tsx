@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { FigureRow } from '@/components/FigureRow';
-import { HeaderYearSelector } from '@/components/HeaderYearSelector';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { NoRatesState } from '@/components/NoRatesState';
@@ -14,6 +13,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { useOpenUrl } from '@/components/SourceSheet';
 import { Text } from '@/components/Text';
 import { useWriteAction } from '@/components/useWriteAction';
+import { YearSelector } from '@/components/YearSelector';
 import { formatDate } from '@/domain/format';
 import { describeBalance } from '@/domain/tax/figures/installmentFigures';
 import { describeSafeHarbor } from '@/domain/tax/figures/safeHarborFigure';
@@ -154,7 +154,7 @@ export function QuarterliesScreen(): ReactElement {
   return (
     <Screen
       title="Quarterlies"
-      headerAction={routeYear ? yearLabel : <HeaderYearSelector />}
+      headerAction={routeYear ? yearLabel : <YearSelector />}
       footer={yearEstimate && <Button label="Add a payment" onPress={addPayment} />}
       hasDisclaimer
     >

@@ -3,6 +3,7 @@ import { describeDepreciation } from './scheduleCFigures';
 import { getYear } from '../../dates';
 import { formatDollars, formatMoney, joinDetails } from '../../format';
 import { sumBy } from '../../money';
+import { METHOD_LABELS } from '../depreciation/assetForm';
 import { getRecoveryPercent } from '../depreciation/recovery';
 import {
   findDepreciationYear,
@@ -63,7 +64,7 @@ function listYearSteps(schedule: AssetSchedule, row: DepreciationYear): Step[] {
         amountCents: row.bonusCents,
       },
       {
-        label: asset.method === 'SL' ? 'Straight line' : 'MACRS',
+        label: METHOD_LABELS[asset.method === 'SL' ? 'SL' : 'MACRS'],
         detail: joinDetails(
           `${formatMoney(bonusBasisCents - bonusCents)} × ${percent}%`,
           asset.retiredOn !== null && getYear(asset.retiredOn) === row.year && 'prorated in the year retired',
