@@ -55,7 +55,7 @@ export function compareNetProfit(current: YearEstimate, previous: YearEstimate):
   };
 }
 
-/** California is compared only for a resident in both years: any other state's tax is unknown, not zero. */
+/** California is compared only for a resident in both years. Another state's tax is unknown, not zero. */
 export function compareTax(current: YearEstimate, previous: YearEstimate): ComparedLine[] {
   return TAX_LINES.flatMap(([label, getAmount]) => {
     const currentCents = getAmount(current.soFar.estimate);

@@ -25,7 +25,7 @@ import { useClientProfits } from './useClientProfits';
 function describeTotals({ incomeCents, expenseCents, mileageDeductionCents }: ClientProfit): string {
   // No-break spaces keep each amount on the same line as its label.
   return joinDetails(
-    `${formatRoundedMoney(incomeCents)}\u00A0in`,
+    `${formatRoundedMoney(incomeCents)}\u00A0income`,
     `${formatRoundedMoney(expenseCents)}\u00A0expenses`,
     `${formatRoundedMoney(mileageDeductionCents)}\u00A0mileage`,
   );

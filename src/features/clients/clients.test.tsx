@@ -36,7 +36,7 @@ test('a merge combines the profits, and Undo separates them', async () => {
   await editBirch();
   await press('Merge with another client');
   await press('Alder');
-  expect(getRowText(/Alder/)).toMatch(/\$955\.00.*\$1,000 in · \$45 expenses · \$0 mileage/);
+  expect(getRowText(/Alder/)).toMatch(/\$955\.00.*\$1,000 income · \$45 expenses · \$0 mileage/);
 
   await press('Undo');
   expect(getRowText(/Birch/)).toContain('−$45.00');

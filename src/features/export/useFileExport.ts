@@ -40,7 +40,7 @@ async function createFileBytes(
   printer: Printer,
 ): Promise<Uint8Array> {
   // Building a file blocks the thread, so the progress state gets a frame to render first.
-  await new Promise(requestAnimationFrame);
+  await new Promise((resolve) => requestAnimationFrame(resolve));
   if (format === 'csv') return new TextEncoder().encode(createEntriesCsv(books, year));
   const packet = createPacket(books, year, today, [preferences.businessName, preferences.ownerName]);
   return printer.printToPdf(renderHtml(packet));

@@ -9,17 +9,17 @@ import { useShowToast } from '@/components/overlays';
 import { Screen } from '@/components/Screen';
 import { Caption, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { formatMoney } from '@/domain/format';
 import type { PaidPlan } from '@/domain/ledger/plans';
 import { useDraftActions } from '@/features/drafts/useDraftActions';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { useIsPaid, useToday } from '@/store/hooks';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
-import { useIsLargeText } from '@/theme/typography';
 
 import { BillingNotice } from './BillingNotice';
 import { describePaywall } from './describePaywall';
 import { PlanPicker } from './PlanPicker';
-import { PLAN_LABELS, PLUS_FEATURES } from './plusOffer';
+import { PLAN_LABELS, PLAN_PERIODS, PLAN_PRICES, PLUS_FEATURES } from './plusOffer';
 import { useBillingRequest } from './useBillingRequest';
 
 const LEGAL_ROUTES = ['Disclaimer', 'Privacy'] as const;
@@ -51,7 +51,6 @@ function LegalLinks(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <View style={styles.legal}>
-      <Caption>Renews until cancelled</Caption>
       {LEGAL_ROUTES.map((route) => (
         <Touchable key={route} role="link" onPress={() => navigation.navigate(route)} style={styles.link}>
           <Caption color="primary">{route}</Caption>
@@ -64,7 +63,6 @@ function LegalLinks(): ReactElement {
 export function PaywallScreen(): ReactElement {
   const { title, message } = describePaywall(useRouteParams<'Paywall'>(), useToday());
   const { sendRequest, pendingType, result } = useBillingRequest();
-  const isLargeText = useIsLargeText();
   const [plan, setPlan] = useState<PaidPlan>('yearly');
   useResumeWhenPaid();
 
@@ -76,7 +74,9 @@ export function PaywallScreen(): ReactElement {
         isBusy={pendingType === 'purchase'}
         onPress={() => sendRequest({ type: 'purchase', plan })}
       />
-      {!isLargeText && <LegalLinks />}
+      <Caption align="center">
+        {formatMoney(PLAN_PRICES[plan])} {PLAN_PERIODS[plan]}. Renews until cancelled.
+      </Caption>
     </>
   );
   return (
@@ -104,7 +104,7 @@ export function PaywallScreen(): ReactElement {
       <View style={styles.plans}>
         <PlanPicker selectedPlan={plan} onSelect={setPlan} />
       </View>
-      {isLargeText && <LegalLinks />}
+      <LegalLinks />
     </Screen>
   );
 }
@@ -117,8 +117,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: SPACING.md,
-    marginVertical: -SPACING.sm,
+    columnGap: SPACING.xl,
   },
   link: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

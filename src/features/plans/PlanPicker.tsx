@@ -12,18 +12,17 @@ import { RADII, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/theme';
 import { useIsLargeText } from '@/theme/typography';
 
-import { PLAN_LABELS, PLAN_PRICES } from './plusOffer';
+import { PLAN_LABELS, PLAN_PERIODS, PLAN_PRICES } from './plusOffer';
 
 const YEARLY_SAVING_PERCENT = Math.floor(100 - (100 * PLAN_PRICES.yearly) / (12 * PLAN_PRICES.monthly));
 
 const PLAN_OPTIONS = [
   {
     plan: 'yearly',
-    period: 'a year',
     caption: `${formatMoney(applyRatio(PLAN_PRICES.yearly, 1, 12))} a month`,
     badge: `Save ${YEARLY_SAVING_PERCENT}%`,
   },
-  { plan: 'monthly', period: 'a month', caption: 'Cancel any time', badge: null },
+  { plan: 'monthly', caption: 'Cancel any time', badge: null },
 ] as const;
 
 interface PlanPickerProps {
@@ -36,7 +35,7 @@ export function PlanPicker({ selectedPlan, onSelect }: PlanPickerProps): ReactEl
   const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label="Plan" style={styles.group}>
-      {PLAN_OPTIONS.map(({ plan, period, caption, badge }) => (
+      {PLAN_OPTIONS.map(({ plan, caption, badge }) => (
         <Touchable
           key={plan}
           role="radio"
@@ -55,7 +54,7 @@ export function PlanPicker({ selectedPlan, onSelect }: PlanPickerProps): ReactEl
             </View>
             <View style={!isLargeText && styles.price}>
               <Text variant="heading">{formatMoney(PLAN_PRICES[plan])}</Text>
-              <Caption>{period}</Caption>
+              <Caption>{PLAN_PERIODS[plan]}</Caption>
             </View>
           </View>
         </Touchable>

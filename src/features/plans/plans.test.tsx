@@ -38,7 +38,7 @@ describe('the Paywall', () => {
   test('a purchase captures the phrase of a voice link that the limit blocked', async () => {
     const app = await renderApp({
       records: { counters: [{ id: '2027-01', expensesConfirmed: 0, voiceCaptures: 5 }] },
-      initialUrl: 'milepenny://voice?text=Starbucks%206.45',
+      initialUrl: 'milepenny://capture/voice?text=Starbucks%206.45',
     });
     expect(screen.getByText(/You’ve used this month’s 5 free voice captures/)).toBeOnTheScreen();
     await press('Continue with Yearly');

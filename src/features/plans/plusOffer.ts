@@ -4,6 +4,8 @@ import type { Cents } from '@/domain/money';
 
 export const PLAN_LABELS: Record<PaidPlan, string> = { yearly: 'Yearly', monthly: 'Monthly' };
 
+export const PLAN_PERIODS: Record<PaidPlan, string> = { yearly: 'a year', monthly: 'a month' };
+
 export const PLAN_PRICES: Record<PaidPlan, Cents> = { yearly: 3999, monthly: 499 };
 
 export const PLUS_FEATURES: readonly Feature[] = [

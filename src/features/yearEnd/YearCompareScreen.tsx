@@ -64,7 +64,7 @@ function ProfitSummary({ current, previous }: YearPair): ReactElement {
 
 function YearChart({ current, previous }: YearPair): ReactElement {
   const [measure, setMeasure] = useState<(typeof MEASURES)[number]['value']>('incomeCents');
-  const title = `${MEASURES.find(({ value }) => value === measure)?.label} by month`;
+  const measureLabel = MEASURES.find(({ value }) => value === measure)?.label;
   const previousValues = previous.totals.months.map((month) => month[measure]);
   const currentValues = current.totals.months.map((month) => month[measure]);
   const monthSummaries = MONTH_NAMES.map(
@@ -75,7 +75,7 @@ function YearChart({ current, previous }: YearPair): ReactElement {
     <>
       <SegmentedControl options={MEASURES} value={measure} onChange={setMeasure} />
       <MonthlyChart
-        title={title}
+        title="By month"
         series={[
           { label: String(previous.year), color: 'controlBorder', values: previousValues },
           {
@@ -84,7 +84,9 @@ function YearChart({ current, previous }: YearPair): ReactElement {
             values: currentValues,
           },
         ]}
-        summary={[`${title}, ${previous.year} then ${current.year}.`, ...monthSummaries].join(' ')}
+        summary={[`${measureLabel} by month, ${previous.year} then ${current.year}.`, ...monthSummaries].join(
+          ' ',
+        )}
       />
     </>
   );
@@ -172,7 +174,7 @@ export function YearCompareScreen(): ReactElement {
   const current = useYearEstimate(year);
   const previous = useYearEstimate(year - 1);
   return (
-    <Screen title="Compare years" headerAction={<YearSelector />} hasDisclaimer>
+    <Screen title="Compare" headerAction={<YearSelector />} hasDisclaimer>
       {current ? (
         <>
           {previous?.totals.firstEntryDate ? (
