@@ -17,7 +17,7 @@ export interface FourthPayment {
 }
 
 /** What is still open before a year's books are complete. */
-export interface Checklist {
+interface Checklist {
   pendingDraftCount: number;
   missingPurposeCount: number;
   missingFormCount: number;

@@ -8,7 +8,7 @@ import { useServices } from '@/services/services';
 import type { AppState } from '@/store/appStore';
 import { useAppStore } from '@/store/hooks';
 
-export type ExportFormat = 'pdf' | 'csv';
+type ExportFormat = 'pdf' | 'csv';
 
 export interface ExportState {
   format: ExportFormat;

@@ -120,7 +120,7 @@ export function createDepreciationSection({ yearEstimate: { year, soFar, profile
         createDeductionTable(jurisdiction, listSchedules(index), year),
       ),
       {
-        title: 'Schedules by year',
+        title: 'Depreciation by year',
         columns: [
           createTextColumn('Asset and year', 100 - 16 * jurisdictions.length),
           ...jurisdictions.map((jurisdiction) => createNumericColumn(JURISDICTION_LABELS[jurisdiction], 16)),

@@ -25,10 +25,10 @@ export function createFederalSection({ yearEstimate: { soFar } }: PacketSource):
   return {
     title: 'Federal tax estimate',
     tables: [
-      createFigureTable('Income', listFederalIncomeFigures(soFar.estimate), [
+      createFigureTable('Federal income', listFederalIncomeFigures(soFar.estimate), [
         createCarriedRow('Schedule C net profit or loss', soFar.netProfitCents),
       ]),
-      createFigureTable('Tax', listFederalTaxFigures(soFar.estimate)),
+      createFigureTable('Federal tax', listFederalTaxFigures(soFar.estimate)),
     ],
   };
 }
