@@ -35,6 +35,7 @@ export const SCENES: Scene[] = [
         await user.press('Parking and tolls');
         await user.press('Save expense');
       }
+      await user.page.getByRole('alert').click();
       await capture('paywall-expenses');
       await user.press('Close');
       await user.openTab('Taxes');
@@ -44,6 +45,20 @@ export const SCENES: Scene[] = [
       await user.openTab('Settings');
       await user.press(/^Deduction suggestions/);
       await capture('paywall-suggestions');
+    },
+  },
+  {
+    query: { scenario: 'driver' },
+    async run(user, capture) {
+      for (const payee of ['Arco', 'Shell', 'Chevron']) {
+        await user.page.evaluate(
+          `milepenny.standIns.links.openUrl('milepenny://capture/voice?text=${payee}%2040')`,
+        );
+        await user.page.getByRole('button', { name: new RegExp(`^Confirm ${payee}`) }).waitFor();
+        await user.press('Back');
+      }
+      await user.press('Voice');
+      await capture('paywall-voice');
     },
   },
   {
