@@ -19,11 +19,12 @@ export function detectAccountType(
   const texts = [...new Set(creditTexts)].map((text) => text.toLowerCase());
   if (texts.some((text) => BANK_CREDIT.test(text))) return 'bank';
   if (texts.some(isCardPaymentCredit)) return 'card';
-  if (hasRole(columnNames, 'balance', 'checkNumber')) return 'bank';
-  if (hasRole(columnNames, 'cardDetail')) return 'card';
-  if (sampleRows.some((cells) => BANK_WORDING.test(cells.join(' ')))) return 'bank';
-  const hasPostingDate = listRoleIndexes(columnNames, 'date').length > 1;
-  const hasCardColumns =
-    hasPostingDate && hasRole(columnNames, 'category') && !hasRole(columnNames, 'status');
-  return hasCardColumns || mapping.isSignReversed ? 'card' : 'bank';
+  if (hasRole(columnNames, 'checkNumber')) return 'bank';
+  const hasBalance = hasRole(columnNames, 'balance');
+  if (hasRole(columnNames, 'cardDetail') && (mapping.isSignReversed || !hasBalance)) return 'card';
+  if (hasBalance || sampleRows.some((cells) => BANK_WORDING.test(cells.join(' ')))) return 'bank';
+  if (mapping.isSignReversed) return 'card';
+  const hasPostingDate = listRoleIndexes(columnNames, 'date').length > 1 && !hasRole(columnNames, 'status');
+  const hasBarePayment = texts.some((text) => /^payment(?: received)?$/.test(text));
+  return hasRole(columnNames, 'category') && (hasPostingDate || hasBarePayment) ? 'card' : 'bank';
 }

@@ -1,7 +1,7 @@
 import type { Cents } from '../../money';
 
 const PLAIN_AMOUNT = /^-?\d+(?:\.\d\d?)?$/;
-const BLANK_CELL = /^\s*(?:\$?\s*[-–—]*|n\/?a|null|none|unknown|no description)\s*$/i;
+const BLANK_CELL = /^(?:\$?\s*[-–—]*|n\/?a|null|none|unknown|no description)$/i;
 const DECORATION = /\s|US\$|USD|\$|^=?["']|"$/gi;
 const SIGNED_NUMBER = /^(\(|--|[-+−–—])?([\d.,'’]+)(\)|[-+−]|CR|DR)?$/i;
 const NEGATIVE_MARK = /^(?:[(\-−–—]|DR)$/i;
@@ -13,7 +13,7 @@ const DECIMAL_COMMA_NUMBER = /^(?:\d{1,3}(?:\.\d{3})+|\d+),\d\d?$/;
 
 /** True for an empty cell and for the placeholders that banks write in one. */
 export function isBlankCell(cell: string): boolean {
-  return cell === '' || BLANK_CELL.test(cell);
+  return cell === '' || BLANK_CELL.test(cell.trim());
 }
 
 // Exact for two decimals up to the amount limit, and much faster than BigNumber.

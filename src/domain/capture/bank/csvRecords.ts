@@ -63,7 +63,7 @@ function isTransactionLine(line: string, delimiter: string): boolean {
 
 /**
  * Parses text whose records may span lines. A stray opening quote joins the following transactions into one
- * cell, so a record that contains a transaction or never ends is parsed again line by line.
+ * cell, so a record that contains two transactions or never ends is parsed again line by line.
  */
 function parseRecords(text: string, lines: readonly string[], delimiter: string): CsvRecord[] {
   const { rows, isUnterminated } = parseText(text, delimiter);
@@ -77,7 +77,7 @@ function parseRecords(text: string, lines: readonly string[], delimiter: string)
     const recordLines = lines.slice(lineNumber - 1, nextLineNumber - 1);
     const hasStrayQuote =
       (isUnterminated && rowIndex === rows.length - 1) ||
-      recordLines.some((line, offset) => offset > 0 && isTransactionLine(line, delimiter));
+      (recordLines.length > 1 && recordLines.filter((line) => isTransactionLine(line, delimiter)).length > 1);
     if (!hasStrayQuote) return { lineNumber, cells };
     return recordLines.map((line, offset) => ({
       lineNumber: lineNumber + offset,
@@ -89,8 +89,9 @@ function parseRecords(text: string, lines: readonly string[], delimiter: string)
 /** Splits `text` into its records, without the blank ones. Cells are not trimmed. */
 export function splitCsvRecords(text: string): CsvRecord[] {
   const unixText = text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
-  const lines = unixText.split('\n');
+  const plainText = unixText.includes('\u00a0') ? unixText.replace(/\u00a0/g, ' ') : unixText;
+  const lines = plainText.split('\n');
   const delimiter = detectDelimiter(lines);
-  const records = parseRecords(removeSpaceBeforeQuotes(unixText, delimiter), lines, delimiter);
+  const records = parseRecords(removeSpaceBeforeQuotes(plainText, delimiter), lines, delimiter);
   return records.filter(({ cells }) => cells.some(hasText));
 }

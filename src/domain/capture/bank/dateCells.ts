@@ -10,7 +10,7 @@ export const MILLISECONDS_PER_DAY = 86_400_000;
 /** A spreadsheet counts days from 1899-12-30. */
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 
-const TIME_SUFFIX = /(?:T|,?\s+(?:at )?)\d\d?:\d\d[^,;|\t]*$/;
+const TIME_SUFFIX = /(?:T|,?\s{1,4}(?:at )?)\d\d?:\d\d[^,;|\t]{0,40}$/;
 const DECORATION = /^(?:=?["']|pending\W+|(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+)|"$/gi;
 const NUMERIC_DATE = /^(\d\d?)[-/. ]+(\d\d?)[-/. ]+(\d{4}|\d\d)$/;
 const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;

@@ -83,9 +83,15 @@ function findAmountIndexes(table: BankTable): AmountIndexes {
   const hasBothColumns = debitIndex !== null && creditIndex !== null;
   if ((hasValues(debitIndex) || hasValues(creditIndex)) && (hasBothColumns || amountIndex === null))
     return { amountIndex: null, debitIndex, creditIndex };
-  return amountIndex === null
-    ? findAmountsByContent(table)
-    : { amountIndex, debitIndex: null, creditIndex: null };
+  // A named column is kept even when it is unreadable: another numeric column may be an account number.
+  const namedIndex = amountIndex ?? listRoleIndexes(table.columnNames, 'amount').find(hasValues);
+  if (namedIndex === undefined) return findAmountsByContent(table);
+  return { amountIndex: namedIndex, debitIndex: null, creditIndex: null };
+}
+
+/** Some banks put a check's number in the same column. */
+function isDebitOrCredit(cell: string): boolean {
+  return /^(debit|credit|check|dslip|\d+)$/i.test(cell);
 }
 
 function isDirectionLabel(cell: string): boolean {
@@ -104,7 +110,8 @@ export function findDirectionLabelIndex(table: BankTable, descriptionIndex: numb
   ];
   const scores = listColumnIndexes(table).map((index) => {
     const labels = table.sampleRows.map((cells) => getCell(cells, index)).filter(isDirectionLabel);
-    if (otherIndexes.includes(index) || labels.length * 2 <= table.sampleRows.length) return 0;
+    const isEligible = !otherIndexes.includes(index) || listSampleValues(table, index).every(isDebitOrCredit);
+    if (!isEligible || labels.length * 2 <= table.sampleRows.length) return 0;
     // Of two complete columns, Debit/Credit is more reliable than POS/ATM/Check/Interest.
     return labels.length + 1 / (new Set(labels).size + 1);
   });
@@ -130,7 +137,6 @@ export function isTextCell(cell: string): boolean {
 
 export function isTextColumn(table: BankTable, index: number): boolean {
   const values = listSampleValues(table, index);
-  const isDebitOrCredit = (cell: string): boolean => /^(debit|credit|check|dslip|\d+)$/i.test(cell);
   return values.length === 0 || (values.some(isTextCell) && !values.every(isDebitOrCredit));
 }
 

@@ -12,7 +12,10 @@ const LABEL_PATTERNS: DirectionPatterns = [
 ];
 
 const DESCRIPTION_PATTERNS: DirectionPatterns = [
-  [1, /thank ?you|refund|\breturn\b|deposit|direct dep|payroll|payout|cash ?back|payment received/],
+  [
+    1,
+    /thank ?you|refund|\breturn\b|deposit|direct dep|payroll|payout|cash ?back|payment received|(pos|ach) credit/,
+  ],
   [1, /\b(zelle|transfer|payment|wire)( \w+)? from\b|interest (paid|earned|payment)/],
   [-1, /\b(zelle|transfer|payment|wire)( \w+)? to\b|purchase|withdrawal|checkcard|\b(debit|pos|fee)\b/],
   [-1, /interest charge|^check\b|\b(sq|tst) ?\*/],

@@ -41,7 +41,7 @@ export function getDateRange(items: readonly { date: IsoDate }[]): DateRange {
   };
 }
 
-export function toEntryProposal(row: ReviewRow): EntryProposal {
+function toEntryProposal(row: ReviewRow): EntryProposal {
   const { date, amountCents, payee, categoryId } = row;
   const fields = { importHash: computeImportHash(row), note: row.description.slice(0, MAX_NOTE_LENGTH) };
   return row.entryKind === 'income'
@@ -112,10 +112,7 @@ export function summarizeImport(books: Books, importId: string): ImportSummary |
   if (!drafts[0]) return null;
   const pendingDrafts = drafts.filter((draft) => isPendingDraft(books, draft));
   const readyDrafts = pendingDrafts.filter((draft) => listMissingFields(draft).length === 0);
-  readyDrafts.sort(
-    (left, right) =>
-      Number(left.payload.date > right.payload.date) - Number(left.payload.date < right.payload.date),
-  );
+  readyDrafts.sort((left, right) => (left.payload.date < right.payload.date ? -1 : 1));
   return {
     importId,
     importedAt: drafts[0].createdAt,

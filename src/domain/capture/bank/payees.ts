@@ -8,6 +8,9 @@ const REFERENCE_CODE = /\d[A-Za-z]*\d[\w/-]+|[*#][A-Z]{1,4}\d\w+/g;
 
 const ACH_ORIGINATOR = /^ORIG CO NAME: ?(.+?) *(?:ORIG ID|CO ENTRY|$)|^(.+?) +DES:/i;
 
+/** The labelled name in a wire or in some banks' Zelle rows. */
+const LABELLED_NAME = /(?:\/ORG=|\/BNF=|B\/O:|\bORIG:|\bBNF:|^zelle.*\bNAME:) *(.+)/i;
+
 const PERSON_TO_PERSON =
   /\b(?:zelle|quickpay)\b.*?\b(?:from|to)\b:? *(.+)|^zelle\W+(?:(?:payment|debit|credit|sent|received|#)\W*)*(.+)|^(?:cash ?app|venmo) ?\* ?(.+)/i;
 
@@ -22,16 +25,16 @@ const MODIFIER_WORDS =
 const PROCESSOR_CODES = 'sq|tst|sp|pp|py|in|bt|fsp|wpy|paypal|cke|par';
 
 const PREFIX = new RegExp(
-  `^(?:(?:${TYPE_WORDS}|${MODIFIER_WORDS})(?![\\w&'’.])[\\s:/·-]*|(?:st-\\w*|[x*]*)#[\\s:#-]*|(?:${PROCESSOR_CODES}) ?\\* *)+`,
+  `^(?:(?:${TYPE_WORDS}|${MODIFIER_WORDS})(?![\\w&'’.])[\\s:/·,-]*|(?:st-\\w*|[x*]*)#[\\s:#-]*|(?:${PROCESSOR_CODES}) ?\\* *|sp +)+`,
   'i',
 );
-const DEFINITE_PREFIX = new RegExp(`\\b(?:${TYPE_WORDS})\\b|[#*]|wire (?:from|to)`, 'i');
+const DEFINITE_PREFIX = new RegExp(`\\b(?:${TYPE_WORDS})\\b|[#*]|^sp |wire (?:from|to)`, 'i');
 
 const ANONYMOUS_DEPOSIT =
   /(?:mobile|atm|remote|counter|branch|teller)\b.{0,24}deposit|deposit.{0,4}(?:mobile|atm|made in)/i;
 
 const NAME_END =
-  / {2}|[#*;("·]| - |, (?!(?:llc|inc|ltd)\b)| \d\d? | (?:for|conf|on|ref|des|id|ach|edi|ppd|ccd|web|purchase|refund|payroll|payables|payments?|pay?mnts?|pymts?|pmts?|payout|deposit|direct dep|dir dep|vendor|transfer|autopay|ins prem|type|ending)\b/i;
+  / {2}|[#*;("·]| - |, (?!(?:llc|inc|ltd)\b)| \d\d? | (?:for|conf|on|ref|des|id|ach|edi|ppd|ccd|web|purchase|refund|payroll|payables|payments?|pay?mnts?|pymts?|pmts?|payout|cash ?out|deposit|direct dep|dir dep|vendor|transfer|autopay|ins prem|type|ending)\b/i;
 
 const STATE_CODES =
   'AL|AK|AZ|AR|CA|CO|CT|DC|DE|FL|GA|HI|IA|ID|IL|IN|KS|KY|LA|MA|MD|ME|MI|MN|MO|MS|MT|NC|ND|NE|NH|NJ|NM|NV|NY|OH|OK|OR|PA|RI|SC|SD|TN|TX|UT|VA|VT|WA|WI|WV|WY';
@@ -63,7 +66,12 @@ function extractName(text: string): string {
   // A code that starts with letters leaves them in front of the mask.
   const name = endIndex > 0 ? text.slice(0, text.charAt(endIndex) === MASK ? endIndex + 1 : endIndex) : text;
   const trimmedName = name.replace(/ (?:[A-Z]{1,4}|[Xx]+|[A-Z]+-\w*)#$|#/g, '').replace(/[\s,:.-]+$/, '');
-  return convertToTitleCase(endIndex > 0 ? trimmedName : removeLocation(trimmedName));
+  const mayEndInLocation = endIndex <= 0 || /^(?: - |·)/.test(text.slice(endIndex));
+  return convertToTitleCase(mayEndInLocation ? removeLocation(trimmedName) : trimmedName);
+}
+
+function findCapture(pattern: RegExp, text: string): string | undefined {
+  return pattern.exec(text)?.slice(1).find(Boolean);
 }
 
 function removePrefix(maskedText: string): string {
@@ -77,10 +85,10 @@ function removeMasks(maskedText: string): string {
 
 /** "SQ *BLUE BOTTLE COFFEE" becomes "Blue Bottle Coffee". `maskedText` is a result of `maskReferenceCodes`. */
 export function extractPayee(maskedText: string): string {
-  const personName = PERSON_TO_PERSON.exec(maskedText)?.slice(1).find(Boolean);
+  const personName = findCapture(LABELLED_NAME, maskedText) ?? findCapture(PERSON_TO_PERSON, maskedText);
   if (personName) return extractName(personName);
   if (ANONYMOUS_DEPOSIT.test(maskedText)) return 'Deposit';
-  const text = ACH_ORIGINATOR.exec(maskedText)?.slice(1).find(Boolean) ?? removePrefix(maskedText);
+  const text = findCapture(ACH_ORIGINATOR, maskedText) ?? removePrefix(maskedText);
   const merchant = findMerchant(text);
   if (merchant) return merchant.name;
   // A transfer's description has no name to extract.

@@ -4,7 +4,7 @@ import { isProcessorHash } from './importHash';
 
 const MAX_PAYOUT_DELAY_DAYS = 7;
 
-const PROCESSOR_NAME = /^(Stripe|Square)$/;
+const PROCESSOR_NAME = /^(Stripe|Square|Shopify)$/;
 
 /**
  * Sets `match` on a bank deposit that follows an imported sale of the same processor, and on a processor's

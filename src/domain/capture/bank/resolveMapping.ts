@@ -5,8 +5,9 @@ import { hasRole, listRoleIndexes } from './columnRoles';
 import { getCell } from './csvRecords';
 import { parseDateCell, removeTime } from './dateCells';
 import { detectColumns, findDirectionLabelIndex, isProcessorTable } from './detectColumns';
-import { getDescriptionDirection, getLabelDirection, type Direction } from './directions';
+import { getDescriptionDirection, getLabelDirection } from './directions';
 import { isPlatformName } from './rowKinds';
+import { sumBy } from '../../money';
 import { findMerchant } from '../merchants';
 
 export interface ResolvedMapping {
@@ -25,6 +26,7 @@ const SUFFICIENT_DATE_COUNT = 5;
 
 /** The factor by which the votes for one sign convention must exceed those for the other. */
 const SIGN_VOTE_MARGIN = 3;
+const WORDING_WEIGHT = 2;
 
 function inferDateOrder({ records }: BankTable, dateIndex: number | null): Inference<DateOrder> {
   const seenCells = new Set<string>();
@@ -65,24 +67,25 @@ function inferSign(table: BankTable, columns: ColumnIndexes): Inference<boolean>
   const labelIndex = findDirectionLabelIndex(table, columns.descriptionIndex);
   const readAmount = createAmountReader(table, columns);
 
-  function guessDirection(cells: string[]): Direction {
+  /** Positive for money in. A known merchant is weaker evidence than wording, since it also gives refunds. */
+  function weighDirection(cells: string[]): number {
     const description = getCell(cells, columns.descriptionIndex);
-    return (
-      getLabelDirection(getCell(cells, labelIndex)) ||
-      getDescriptionDirection(description) ||
-      (findMerchant(description) && !isPlatformName(description) ? -1 : 0)
-    );
+    const direction = getLabelDirection(getCell(cells, labelIndex)) || getDescriptionDirection(description);
+    if (direction !== 0) return direction * WORDING_WEIGHT;
+    return findMerchant(description) && !isPlatformName(description) ? -1 : 0;
   }
 
   const rows = table.sampleRows.flatMap((cells) => {
     const amount = readAmount(cells);
-    return typeof amount === 'number' ? { sign: Math.sign(amount), direction: guessDirection(cells) } : [];
+    return typeof amount === 'number' ? { sign: Math.sign(amount), weight: weighDirection(cells) } : [];
   });
-  const standardVotes = rows.filter(({ sign, direction }) => sign * direction > 0).length;
-  const reversedVotes = rows.filter(({ sign, direction }) => sign * direction < 0).length;
+  const standardVotes = sumBy(rows, ({ sign, weight }) => Math.max(0, sign * weight));
+  const reversedVotes = sumBy(rows, ({ sign, weight }) => Math.max(0, -sign * weight));
   const isMostlyNegative = rows.filter(({ sign }) => sign < 0).length * 2 > rows.length;
   if (rows.length === 0) return { value: false, certainty: 'irrelevant' };
-  if (reversedVotes > 1 && reversedVotes >= SIGN_VOTE_MARGIN * standardVotes)
+  // Wording for both directions under one sign means that the amounts are unsigned.
+  const isUnsigned = standardVotes >= WORDING_WEIGHT && rows.every(({ sign }) => sign > 0);
+  if (!isUnsigned && reversedVotes > WORDING_WEIGHT && reversedVotes >= SIGN_VOTE_MARGIN * standardVotes)
     return { value: true, certainty: 'proven' };
   if (standardVotes + Number(isMostlyNegative) > 1 && standardVotes >= SIGN_VOTE_MARGIN * reversedVotes)
     return { value: false, certainty: 'proven' };

@@ -19,19 +19,19 @@ export const REVIEW_FILTERS = {
 export type ReviewFilter = keyof typeof REVIEW_FILTERS;
 
 /** Expenses, income and transfers of one payee are separate groups. A refund is in its purchases' group. */
-export function getGroupKey({ entryKind, transferType, payee }: ReviewRow): string {
+function getGroupKey({ entryKind, transferType, payee }: ReviewRow): string {
   const hasGenericPayee = entryKind === null && transferType === 'cardPayment';
   return `${entryKind}/${hasGenericPayee ? '' : payee.toLowerCase()}`;
 }
 
-/** The largest group is first, so that the first edits settle the most rows. */
+/** The largest group is first, so that the first edits cover the most rows. */
 export function groupByPayee(rows: readonly ReviewRow[]): ReviewRow[][] {
   return [...groupByKey(rows, getGroupKey).values()].sort(
     (left, right) => right.length - left.length || left[0]!.index - right[0]!.index,
   );
 }
 
-export function listGroupRows(review: Review, groupKey: string): ReviewRow[] {
+function listGroupRows(review: Review, groupKey: string): ReviewRow[] {
   return review.rows.filter((row) => getGroupKey(row) === groupKey);
 }
 
@@ -46,16 +46,18 @@ function updateRows(
 }
 
 /**
- * Deselects `targets` when any is selected. Otherwise selects those that are not flagged or, when all are
- * flagged, all of them. A transfer is never selected.
+ * Deselects `targets` when any is selected. Otherwise selects the unflagged ones, else those that are not
+ * duplicates, else all. A transfer is never selected.
  */
 export function toggleRows(review: Review, targets: readonly ReviewRow[]): Review {
   if (targets.some((row) => row.isSelected))
     return updateRows(review, targets, () => ({ isSelected: false }));
-  const unflaggedRows = targets.filter((row) => !isFlagged(row));
-  return updateRows(review, unflaggedRows.length > 0 ? unflaggedRows : targets, (row) => ({
-    isSelected: row.entryKind !== null,
-  }));
+  const selectableRows = targets.filter((row) => row.entryKind !== null);
+  const preferredRows = [
+    selectableRows.filter((row) => !isFlagged(row)),
+    selectableRows.filter((row) => row.match === null),
+  ].find((rows) => rows.length > 0);
+  return updateRows(review, preferredRows ?? selectableRows, () => ({ isSelected: true }));
 }
 
 /** A transfer that becomes an expense or income is selected, unless it is a duplicate. */

@@ -36,7 +36,7 @@ export interface Review {
   rulePayees: readonly string[];
 }
 
-export type ReviewBooks = KnownBooks & Pick<Books, 'keywordRules'>;
+type ReviewBooks = KnownBooks & Pick<Books, 'keywordRules'>;
 
 const INTEREST_CREDIT =
   /^(?:\w+ ){0,2}(?:interest|dividends?)(?: (?:paid|earned|payment|credit|deposit)\b|$| ·)/i;

@@ -22,7 +22,7 @@ const REFUND =
   /refund|\breturn|reversal|reversed|rebate|chargeback|dispute|credit voucher|cash ?back|reward|adjustment|dda ref|card credit/;
 const RETURNED_DEPOSIT = /deposit(?:ed item)? return|returned deposit/;
 const PERSON_TO_PERSON = /zelle|quickpay/;
-const CARD_TRANSACTION = /debit.card|check ?card|\bpos\b|point of sale|\bvisa\b(?! direct| money)|purchase/;
+const CARD_TRANSACTION = /debit card|check ?card|\bpos\b|point of sale|\bvisa\b(?! direct| money)|purchase/;
 const DEPOSIT = /deposit|\bdep\b|payroll|payout|invoice|vendor|\b(?:ach|edi|ccd|ppd|wire)\b|des:|orig co/;
 const PAYMENT = /payment|pymt|\bpmt\b|auto ?pay|transfer/;
 
@@ -84,7 +84,7 @@ export function classifyRow(
   accountType: AccountType,
 ): Classification {
   const text = maskedText.toLowerCase();
-  const type = typeLabel.toLowerCase();
+  const type = typeLabel.toLowerCase().replace(/_/g, ' ');
   if (accountType === 'processor') return classifyProcessorRow(text, type, isMoneyIn);
   if (accountType === 'card') return isMoneyIn ? classifyCardCredit(text, type) : classifyCardCharge(text);
   // The rest of such a description is the sender's memo, which may contain any word.

@@ -2,7 +2,7 @@ import { decode } from 'html-entities';
 
 import { isBlankCell } from './amountCells';
 import type { BankTable } from './bankTable';
-import { findRoleIndex, listRoleIndexes, type ColumnRole } from './columnRoles';
+import { findRoleIndex, hasRole, listRoleIndexes, type ColumnRole } from './columnRoles';
 import { getCell } from './csvRecords';
 import { isProcessorTable, isTextCell, isTextColumn } from './detectColumns';
 import { memoizeByText } from './memoizeByText';
@@ -57,6 +57,7 @@ function appendCells(text: string, cells: readonly string[], indexes: readonly n
 /** A card processor reports all of its sales on one Form 1099-K, so it is their payer. */
 export function findCardProcessorName({ columnNames, sampleRows }: BankTable): string | null {
   if (columnNames.includes('total collected') || columnNames.includes('gross sales')) return 'Square';
+  if (columnNames.includes('payout status') && columnNames.includes('checkout')) return 'Shopify';
   const hasStripeId = sampleRows.some((cells) => cells.some((cell) => /^(txn|ch|py|pi)_\w+$/.test(cell)));
   return hasStripeId || columnNames.includes('reporting category') ? 'Stripe' : null;
 }
@@ -102,8 +103,12 @@ function createProcessorTextReader(table: BankTable, descriptionIndex: number | 
   const textIndexes = descriptionIndex === null ? otherIndexes : [descriptionIndex, ...otherIndexes];
   const idIndex = findRoleIndex(table.columnNames, 'transactionId');
   const processorName = findCardProcessorName(table);
+  // A statement with a running balance lists every kind of row, so one of its columns names the kind.
+  const hasTypeAsDescription = hasRole(table.columnNames, 'balance') && !hasRole(table.columnNames, 'type');
   return (cells, isMoneyIn) => {
-    const typeLabel = readTypeLabel(cells);
+    const typeLabel = hasTypeAsDescription
+      ? cleanCell(getCell(cells, descriptionIndex))
+      : readTypeLabel(cells);
     const name = readCounterparty(cells, isMoneyIn, typeLabel);
     const ownText = appendCells(name, cells, textIndexes);
     const text = collapseWhitespace(name === '' ? appendText(ownText, typeLabel) : ownText);

@@ -39,7 +39,7 @@ export interface Transaction extends CsvRecord {
 const MAX_SKIPPED_TEXT_LENGTH = 200;
 
 const FAILED_STATUS =
-  /fail|denied|declin|cancel|void|reject|expired|blocked|removed|incomplete|requires.pay/i;
+  /fail|denied|declin|cancel|void|revert|reject|expired|blocked|removed|incomplete|requires.pay/i;
 const PENDING_STATUS = /pending|processing|uncleared|scheduled/i;
 
 // Anchored at both ends, because TOTAL WINE and NEW BALANCE are merchants.
@@ -100,8 +100,11 @@ function createTransactionReader(
     if (status !== '' && isFailed(status)) return 'failed';
     const amount = readAmount(cells);
     if (typeof amount !== 'number') return amount;
-    if (Math.abs(amount) > MAX_AMOUNT_CENTS) return 'amountOverLimit';
-    if (amount === 0 && !parseAmountCell(getCell(cells, feeIndex))) return 'noMoneyMoved';
+    const feeCell = getCell(cells, feeIndex);
+    const feeCents = isBlankCell(feeCell) ? 0 : parseAmountCell(feeCell);
+    if (feeCents === null) return 'invalidAmount';
+    if (Math.max(Math.abs(amount), Math.abs(feeCents)) > MAX_AMOUNT_CENTS) return 'amountOverLimit';
+    if (amount === 0 && feeCents === 0) return 'noMoneyMoved';
     if (balanceImpactIndex !== null && /memo/i.test(getCell(cells, balanceImpactIndex)))
       return 'noMoneyMoved';
     if (currencyIndex !== null && !isDollars(getCell(cells, currencyIndex))) return 'foreignCurrency';

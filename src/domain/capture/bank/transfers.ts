@@ -15,16 +15,17 @@ const CARD_PAYMENT_CREDIT = new RegExp(
 /** A payment as the checking account's file shows it. */
 const CARD_PAYMENT_DEBIT = new RegExp(
   [
-    `(?:credit ?ca?rd|crcard|\\bcc|\\bcrd|(?<!(?:debit|check|cash|gift)[ _])\\bcard)(?: \\w+)? ?${PAYMENT_WORD}`,
+    `(?:credit ?ca?rd|crcard|\\bcc|\\bcrd|(?<!(?:debit|check|cash|gift) )\\bcard)(?: \\w+)? ?${PAYMENT_WORD}`,
     '(?:payment|pymt|pmt|pay|transfer).{0,20} to\\b.{0,35}\\b(?:credit ?card|card ending|crd|visa|mastercard|amex)\\b',
     `\\b(?:${CARD_ISSUER})\\b(?! (?:travel|center|field|bike|auto\\b|ins|home|m\\w*tg))[^·]{0,30}?(?:${PAYMENT_WORD}|credit(?! union)|\\bca?rd\\b|\\bserv)`,
     `${PAYMENT_WORD}(?: to)?\\W+(?:${CARD_ISSUER})\\b`,
+    `^(?:${CARD_ISSUER})$`,
     '\\bio (?:autopay|payment)',
   ].join('|'),
 );
 
 /** Most descriptions fail this test, which is much cheaper than `CARD_PAYMENT_DEBIT`. */
-const PAYMENT_HINT = /pay|pym|pmt|transfer|credit|ca?rd|serv/;
+const PAYMENT_HINT = /pay|pym|pmt|transfer|credit|ca?rd|serv|^\w+(?: \w+)?$/;
 
 const TAX =
   /\birs\b|usataxpy|eftps|u\.?s\.? treas|franchise tax|\bftb\b|(?:dept?|department)\.? (?:of )?(?:rev|tax)|(?<!(?:sales|property) )\btax ?(?:pymt|pmt|payment|ref|rfd)|casttaxrfd|\bnys dtf|estimated tax/;
@@ -41,7 +42,7 @@ const WALLET =
 const OWN_ACCOUNT =
   /\b(?:to|from|fr)\b(?: \S+){0,3} (?:sav(?:ings?)?|checking|chk|shares?|brokerage|money market|mma|vault)\b|owner'?s? (?:draw|contribution)|keep the change|round.?up|overdraft protection|^\w+ (?:checking|savings) x|\b(?:vanguard buy|robinhood|coinbase|betterment|wealthfront|acorns|moneyline|moneylink)\b/;
 
-const TRANSFER_WORD = /(?:\b|_)(?:transfers?|xfer|tfr|trnsfr|transf)\b/;
+const TRANSFER_WORD = /\b(?:transfers?|xfer|tfr|trf|top.?up|trnsfr|transf)\b/;
 const PURCHASE = /purchase|checkcard|\bpos\b|inst xfer|transfer station/;
 const OTHER_PARTY = /\bwire|\b(?:llc|inc|corp|ltd)\b|vendor|payroll|invoice/;
 
