@@ -72,6 +72,7 @@ export const SCENES: Scene[] = [
       await capture('result');
       await user.press(/^Confirm \d+ drafts/);
       await capture('confirmed');
+      await user.page.getByText(/drafts confirmed/).click();
       await user.press(/Import another file/);
       await capture('recent');
       await user.chooseFile('Choose a file', CARD_FILE);
@@ -124,6 +125,7 @@ export const SCENES: Scene[] = [
       await user.press('Back');
       await user.chooseFile('Choose a file', CHECKING_FILE);
       await user.press('Continue');
+      await capture('review-checking');
       await user.press(/^Add \d+ as drafts/);
       await capture('result-free');
       await user.press(/Import another file/);

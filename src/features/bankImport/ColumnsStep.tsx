@@ -68,7 +68,10 @@ export function ColumnsStep(props: ColumnsStepProps): ReactElement {
   const applyMapping = (updatedMapping: ColumnMapping): void =>
     setParsed(parseBankCsv(file.bytes, updatedMapping));
 
-  const questionError = openQuestions.length > 0 ? 'Answer what’s asked at the top first.' : null;
+  const questionError =
+    openQuestions.length > 0
+      ? `Answer the ${openQuestions.length > 1 ? 'questions' : 'question'} at the top first.`
+      : null;
   const error = rows.length === 0 ? 'No rows can be read with these columns.' : questionError;
   const footer = (
     <>

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Caption } from '@/components/Text';
+import type { useDoubleTapGuard } from '@/components/useDoubleTapGuard';
 import { useShowUndoToast, useWriteAction } from '@/components/useWriteAction';
 import { summarizeImport, type ImportSummary } from '@/domain/capture/bank/imports';
 import { formatCount, formatInteger } from '@/domain/format';
@@ -46,7 +47,7 @@ function ImportCounts({ summary }: { summary: ImportSummary }): ReactElement {
         <ListRow
           icon="pricetag-outline"
           tone="accent"
-          title="Need a category or payer"
+          title="Need more details"
           value={formatInteger(incompleteCount)}
           hasChevron
           onPress={openDrafts}
@@ -62,7 +63,9 @@ function ImportCounts({ summary }: { summary: ImportSummary }): ReactElement {
   );
 }
 
-function ResultFooter({ readyIds }: { readyIds: readonly string[] }): ReactElement {
+type Guard = ReturnType<typeof useDoubleTapGuard>;
+
+function ResultFooter({ readyIds, guard }: { readyIds: readonly string[]; guard: Guard }): ReactElement {
   const navigation = useAppNavigation();
   const { confirm } = useDraftActions();
   const remainingCount = useRemainingQuota('expensesConfirmed');
@@ -81,10 +84,10 @@ function ResultFooter({ readyIds }: { readyIds: readonly string[] }): ReactEleme
           label={`Confirm ${formatCount(readyIds.length, 'draft')}`}
           icon="checkmark"
           isBusy={isConfirming}
-          onPress={confirmReadyDrafts}
+          onPress={() => guard(confirmReadyDrafts)}
         />
       ) : (
-        <Button label="Done" onPress={navigation.goBack} />
+        <Button label="Done" onPress={() => guard(navigation.goBack)} />
       )}
       {readyIds.length > 0 && Number.isFinite(remainingCount) && (
         <Caption align="center">{formatCount(remainingCount, 'free expense')} left this month</Caption>
@@ -95,10 +98,11 @@ function ResultFooter({ readyIds }: { readyIds: readonly string[] }): ReactEleme
 
 interface ImportResultStepProps {
   importId: string;
+  guard: Guard;
   onRestart: () => void;
 }
 
-export function ImportResultStep({ importId, onRestart }: ImportResultStepProps): ReactElement {
+export function ImportResultStep({ importId, guard, onRestart }: ImportResultStepProps): ReactElement {
   const store = useAppStore();
   const books = useBooks();
   const runWrite = useWriteAction();
@@ -126,7 +130,7 @@ export function ImportResultStep({ importId, onRestart }: ImportResultStepProps)
 
   const hasDrafts = summary.readyIds.length + summary.incompleteCount > 0;
   return (
-    <Screen title="Your import" footer={<ResultFooter readyIds={summary.readyIds} />}>
+    <Screen title="Your import" footer={<ResultFooter readyIds={summary.readyIds} guard={guard} />}>
       <EmptyState
         icon={hasDrafts ? 'document-text-outline' : 'checkmark-done-outline'}
         tone={hasDrafts ? 'primary' : 'positive'}

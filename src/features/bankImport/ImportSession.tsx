@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import type { useDoubleTapGuard } from '@/components/useDoubleTapGuard';
 import type { BankFile } from '@/domain/capture/bank/parseBankCsv';
 import { createReview, type Review } from '@/domain/capture/bank/reviewRows';
 import { stringifyCanonically } from '@/domain/hash';
@@ -8,6 +9,7 @@ import { approveImport } from '@/store/commands/bankImports';
 import { useAppStore } from '@/store/hooks';
 
 import { ColumnsStep } from './ColumnsStep';
+import { ReviewFooter, type SaveStatus } from './ReviewFooter';
 import { ReviewStep } from './ReviewStep';
 import type { OpenedFile } from './useFileReader';
 
@@ -20,12 +22,13 @@ interface Session {
 
 interface ImportSessionProps {
   file: OpenedFile;
+  guard: ReturnType<typeof useDoubleTapGuard>;
   onApproved: (importId: string) => void;
   onCancel: () => void;
 }
 
 /** Holds one file's review in memory until the user approves it. */
-export function ImportSession({ file, onApproved, onCancel }: ImportSessionProps): ReactElement {
+export function ImportSession({ file, guard, onApproved, onCancel }: ImportSessionProps): ReactElement {
   const store = useAppStore();
 
   function createSession(parsed: BankFile): Session {
@@ -38,6 +41,17 @@ export function ImportSession({ file, onApproved, onCancel }: ImportSessionProps
   const [session, setSession] = useState(() => (skipsColumns ? createSession(file.parsed) : null));
   const [isEditingColumns, setIsEditingColumns] = useState(false);
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+  const [saveStatus, setSaveStatus] = useState<SaveStatus>('idle');
+
+  async function approve({ parsed, review, importId }: Session): Promise<void> {
+    setSaveStatus('saving');
+    try {
+      await approveImport(store, parsed, review, importId);
+      onApproved(importId);
+    } catch {
+      setSaveStatus('failed');
+    }
+  }
 
   function applyColumns(parsed: BankFile): void {
     const isUnchanged =
@@ -53,13 +67,14 @@ export function ImportSession({ file, onApproved, onCancel }: ImportSessionProps
         initialParsed={session?.parsed ?? file.parsed}
         initialQuestions={session ? [] : file.parsed.questions}
         hasEdits={session?.isEdited ?? false}
-        onContinue={applyColumns}
+        onContinue={(parsed) => guard(() => applyColumns(parsed))}
         onBack={session ? () => setIsEditingColumns(false) : onCancel}
       />
     );
   }
 
-  const { parsed, review, importId } = session;
+  const { parsed, review } = session;
+  const cancel = session.isEdited ? () => setIsConfirmingCancel(true) : onCancel;
   return (
     <>
       <ReviewStep
@@ -67,9 +82,16 @@ export function ImportSession({ file, onApproved, onCancel }: ImportSessionProps
         skippedRows={parsed.skippedRows}
         review={review}
         onChange={(updatedReview) => setSession({ ...session, review: updatedReview, isEdited: true })}
-        onBack={session.isEdited ? () => setIsConfirmingCancel(true) : onCancel}
+        onBack={cancel}
         onEditColumns={() => setIsEditingColumns(true)}
-        onApprove={() => approveImport(store, parsed, review, importId).then(() => onApproved(importId))}
+        footer={
+          <ReviewFooter
+            selectedCount={review.rows.filter((row) => row.isSelected).length}
+            saveStatus={saveStatus}
+            onApprove={() => guard(() => approve(session))}
+            onCancel={() => guard(cancel)}
+          />
+        }
       />
       {isConfirmingCancel && (
         <ConfirmSheet

@@ -10,7 +10,7 @@ import { SectionHeader } from '@/components/Section';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SwitchRow } from '@/components/SwitchRow';
 import { getDateRange } from '@/domain/capture/bank/imports';
-import { setCategory, setEntryKind, setPayeeRule } from '@/domain/capture/bank/reviewEdits';
+import { setCategory, setEntryKind, setPayeeRule, toggleRows } from '@/domain/capture/bank/reviewEdits';
 import type { Review, ReviewRow } from '@/domain/capture/bank/reviewRows';
 import { getYear } from '@/domain/dates';
 import { formatCount } from '@/domain/format';
@@ -76,14 +76,21 @@ export function ReviewRowsSheet({
         value={firstRow.entryKind}
         onChange={(entryKind) => onChange(setEntryKind(review, rows, entryKind))}
       />
-      {isExpense && firstRow.payee !== '' && (
+      {firstRow.entryKind !== null && (
         <RowGroup style={SHEET_ROWS_STYLE}>
           <SwitchRow
-            title="Make it a rule"
-            subtitle="Use the category for this payee now and from now on"
-            isOn={review.rulePayees.includes(firstRow.payee)}
-            onChange={(hasRule) => onChange(setPayeeRule(review, firstRow, hasRule))}
+            title="Include in this import"
+            isOn={rows.some((row) => row.isSelected)}
+            onChange={() => onChange(toggleRows(review, rows))}
           />
+          {isExpense && firstRow.payee !== '' && (
+            <SwitchRow
+              title="Make it a rule"
+              subtitle="Always use this payee’s category"
+              isOn={review.rulePayees.includes(firstRow.payee)}
+              onChange={(hasRule) => onChange(setPayeeRule(review, firstRow, hasRule))}
+            />
+          )}
         </RowGroup>
       )}
       {isExpense && <SectionHeader title="Category" />}

@@ -25,7 +25,6 @@ import { SPACING } from '@/theme/metrics';
 import { getRowTitle } from './describeRows';
 import { FileCard, SkippedRowsNotice } from './FileCard';
 import { ReviewFilters } from './ReviewFilters';
-import { ReviewFooter } from './ReviewFooter';
 import { ReviewListRow } from './ReviewListRow';
 import { ReviewRowsSheet } from './ReviewRowsSheet';
 
@@ -58,12 +57,12 @@ interface ReviewStepProps {
   review: Review;
   onChange: (review: Review) => void;
   onEditColumns: () => void;
-  onApprove: () => Promise<void>;
+  footer: ReactElement;
   onBack: () => void;
 }
 
 export function ReviewStep(props: ReviewStepProps): ReactElement {
-  const { fileName, skippedRows, review, onChange, onEditColumns, onApprove, onBack } = props;
+  const { fileName, skippedRows, review, onChange, onEditColumns, footer, onBack } = props;
   const [filter, setFilter] = useState<ReviewFilter>('all');
   const [isGrouped, setIsGrouped] = useState(review.rows.length >= MIN_GROUPED_ROW_COUNT);
   // Both hold indexes, which stay valid when an edit moves the rows to another group.
@@ -137,7 +136,7 @@ export function ReviewStep(props: ReviewStepProps): ReactElement {
       title="Review import"
       isScrollable={false}
       headerAction={<Button label="Columns" variant="plain" onPress={onEditColumns} />}
-      footer={<ReviewFooter selectedCount={selectedRows.length} onApprove={onApprove} />}
+      footer={footer}
     >
       <FlashList
         // Showing one payee's rows starts a new list, scrolled to the top.

@@ -18,7 +18,7 @@ import type { Books } from '@/domain/ledger/books';
 import { getCategory } from '@/domain/ledger/categories';
 import { sumBy, type Cents } from '@/domain/money';
 
-export interface RowStatus extends IconStyle {
+interface RowStatus extends IconStyle {
   label: string;
 }
 
@@ -83,6 +83,7 @@ function summarizeMatch({ basis, record }: Match): string {
   if (record.location === 'file') return 'Same as another row';
   if (record.location === 'removed') return 'Imported before';
   if (basis === 'payout') return 'Overlaps a payout';
+  if (basis === 'amount') return `Same amount ${formatMonthDay(record.date)}`;
   return `Matches your ${getRecordNoun(record)} of ${formatMonthDay(record.date)}`;
 }
 
@@ -152,7 +153,7 @@ export function getRowTitle({ entryKind, transferType, payee }: ReviewRow): stri
     : payee || 'No description';
 }
 
-/** `rows` is one row, or several of one payee. A group's amount is that of its selected rows, if it has any. */
+/** `rows` is one row, or several of one payee. A partly selected group shows the sum of its selected rows. */
 export function describeRows(rows: readonly ReviewRow[], categories: Books['categories']): RowsDescription {
   const firstRow = rows[0]!;
   const selectedRows = rows.filter((row) => row.isSelected);

@@ -19,7 +19,7 @@ export interface OpenedFile {
 
 export type ReadFailure = BankFileErrorCode | 'unreadable';
 
-export type ReadState =
+type ReadState =
   | { status: 'idle' | 'picking' }
   | { status: 'reading'; name: string; fraction: number }
   | { status: 'failed'; failure: ReadFailure };
