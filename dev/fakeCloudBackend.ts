@@ -120,6 +120,7 @@ export function createFakeCloudBackend(
         server.findAccount(uid)?.listeners.delete(deliverChanges);
       };
     },
+    resetConnection: () => cloud.requests.push('resetConnection'),
     async getEntitlement(uid) {
       await beginRequest('getEntitlement');
       return requireAccount(uid).entitlement;

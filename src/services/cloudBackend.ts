@@ -92,6 +92,8 @@ export interface CloudBackend {
   ): Promise<Plan>;
   /** Delivers the documents whose sequence is above `cursor`, now and as they change. Returns the unsubscriber. */
   subscribe(uid: string, collection: CollectionName, cursor: number, listener: CloudListener): () => void;
+  /** Reopens the connection that subscriptions share, which can hang or be waiting out a long backoff. */
+  resetConnection(): void;
   getEntitlement(uid: string): Promise<Entitlement>;
   suggestCategory(uid: string, purchase: { description: string; amountCents: Cents }): Promise<Suggestion>;
 }

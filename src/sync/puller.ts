@@ -9,15 +9,15 @@ import { toSyncFailure, type SyncContext, type SyncFailure } from './syncContext
 import type { Cursors } from './syncState';
 
 export interface Puller {
-  /** Subscribes to every collection from its cursor, replacing any current subscriptions. */
-  start(): void;
+  /** Subscribes to every collection from its cursor, or from `minimumCursor` if that is later. */
+  start(minimumCursor: number): void;
   stop(): void;
   getStatus(): { isComplete: boolean; failure: SyncFailure | null; malformedCount: number; cursors: Cursors };
 }
 
 interface Subscription {
   collection: CollectionName;
-  state: 'loading' | 'complete' | 'disconnected';
+  isComplete: boolean;
   highestSequence: number;
   /** The sequence of each document that failed validation, by id. */
   malformedSequences: Map<string, number>;
@@ -40,7 +40,7 @@ export function createPuller(
   let failure: SyncFailure | null = null;
 
   function isComplete(): boolean {
-    return subscriptions.length > 0 && subscriptions.every(({ state }) => state === 'complete');
+    return subscriptions.length > 0 && subscriptions.every((subscription) => subscription.isComplete);
   }
 
   function unsubscribeFromAll(): void {
@@ -48,18 +48,22 @@ export function createPuller(
     subscriptions = [];
   }
 
+  function scheduleRetry(cause: SyncFailure): void {
+    failure = cause;
+    if (!backoff.isScheduled()) backoff.schedule();
+  }
+
   function handleError(subscription: Subscription, error: unknown): void {
     if (!subscriptions.includes(subscription)) return;
     unsubscribeFromAll();
-    failure = toSyncFailure(error);
-    backoff.schedule();
+    scheduleRetry(toSyncFailure(error));
     onChange();
   }
 
   async function storeSnapshot(
     subscription: Subscription,
     documents: readonly CloudDocument[],
-    state: Subscription['state'],
+    isSnapshotComplete: boolean,
   ): Promise<void> {
     const { collection, malformedSequences } = subscription;
     const records = documents.flatMap(({ id, value }) =>
@@ -79,35 +83,32 @@ export function createPuller(
       if (validIds.has(id)) malformedSequences.delete(id);
       else malformedSequences.set(id, sequence);
     }
-    updateSubscriptionState(subscription, state);
+    subscription.isComplete = isSnapshotComplete;
+    if (isSnapshotComplete) advanceCursor(subscription);
+    // An incomplete snapshot with no documents is how Firestore reports that it is offline.
+    else if (documents.length === 0) scheduleRetry('unreachable');
+    onChange();
   }
 
-  function updateSubscriptionState(subscription: Subscription, state: Subscription['state']): void {
-    subscription.state = state;
+  function advanceCursor(subscription: Subscription): void {
     const cursor = getCursor(subscription);
-    if (state === 'complete' && cursor !== (cursors[subscription.collection] ?? 0)) {
+    if (cursor !== (cursors[subscription.collection] ?? 0)) {
       cursors = { ...cursors, [subscription.collection]: cursor };
     }
-    if (isComplete()) {
-      failure = null;
-      backoff.reset();
-    }
-    onChange();
+    if (!isComplete()) return;
+    failure = null;
+    backoff.reset();
   }
 
   function subscribeToCollection(collection: CollectionName): Subscription {
     const cursor = cursors[collection] ?? 0;
     const subscription: Subscription = {
       collection,
-      state: 'loading',
+      isComplete: false,
       highestSequence: cursor,
       malformedSequences: new Map(),
       unsubscribe: cloud.subscribe(uid, collection, cursor, {
-        onDocuments(documents, isSnapshotComplete) {
-          // An incomplete snapshot with no documents is how Firestore reports that it is offline.
-          const incompleteState = documents.length > 0 ? 'loading' : 'disconnected';
-          storeSnapshot(subscription, documents, isSnapshotComplete ? 'complete' : incompleteState);
-        },
+        onDocuments: (documents, isSnapshotComplete) => storeSnapshot(subscription, documents, isSnapshotComplete),
         onError: (error) => handleError(subscription, error),
       }),
     };
@@ -116,14 +117,17 @@ export function createPuller(
 
   function subscribeToAll(): void {
     unsubscribeFromAll();
+    if (failure === 'unreachable') cloud.resetConnection();
     subscriptions = COLLECTION_NAMES.map(subscribeToCollection);
   }
 
   return {
-    start() {
-      failure = null;
+    start(minimumCursor) {
+      const entries = COLLECTION_NAMES.map((name) => [name, Math.max(cursors[name] ?? 0, minimumCursor)]);
+      cursors = Object.fromEntries(entries);
       backoff.reset();
       subscribeToAll();
+      failure = null;
     },
     stop() {
       backoff.reset();
@@ -131,8 +135,7 @@ export function createPuller(
     },
     getStatus: () => ({
       isComplete: isComplete(),
-      failure:
-        failure ?? (subscriptions.some(({ state }) => state === 'disconnected') ? 'unreachable' : null),
+      failure,
       malformedCount: sumBy(subscriptions, ({ malformedSequences }) => malformedSequences.size),
       cursors,
     }),

@@ -9,13 +9,21 @@ import { toSyncFailure, type SyncContext, type SyncFailure } from './syncContext
 
 const BATCH_SIZE = 100;
 
+interface PushStatus {
+  isPushing: boolean;
+  failure: SyncFailure | null;
+  refusedKeys: RecordKey[];
+  /** The head sequence up to which every push came from this pusher, so the phone holds all those records. */
+  ownSequence: number;
+}
+
 export interface Pusher {
   /** Pushes now, and tries refused records again. */
   start(): void;
   stop(): void;
   /** Pushes the outbox, unless stopped, already pushing or waiting to retry. */
   flush(): void;
-  getStatus(): { isPushing: boolean; failure: SyncFailure | null; refusedKeys: RecordKey[] };
+  getStatus(): PushStatus;
 }
 
 export function createPusher({ uid, cloud, getShards, storeRecords, onChange }: SyncContext): Pusher {
@@ -25,7 +33,6 @@ export function createPusher({ uid, cloud, getShards, storeRecords, onChange }: 
   let isStarted = false;
   let isPushing = false;
   let failure: SyncFailure | null = null;
-  /** The head sequence up to which every push came from this pusher. */
   let ownSequence = 0;
 
   /** While no other phone has written, the stored remote versions are current and need not be read. */
@@ -119,6 +126,7 @@ export function createPusher({ uid, cloud, getShards, storeRecords, onChange }: 
     getStatus: () => ({
       isPushing,
       failure,
+      ownSequence,
       refusedKeys: [...refusedRecords.values()].filter(
         ({ collection, id, version }) => getEnvelope(getShards(), collection, id)?.pending === version,
       ),

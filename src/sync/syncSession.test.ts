@@ -87,10 +87,10 @@ describe('push and pull', () => {
     expect([phone.getStatus().phase, [...account.records.keys()]]).toEqual(['synced', ['expenses/lens']]);
   });
 
-  test('250 records are pushed in 3 transactions', async () => {
+  test('250 records are pushed to a new account in 3 transactions, and none is downloaded', async () => {
     const phone = await createSignedInPhone(server, { records: { expenses: buildExpenses(250) } });
 
-    expect([countPushes(phone), account.records.size]).toEqual([3, 250]);
+    expect([countPushes(phone), account.records.size, phone.network.downloadCount]).toEqual([3, 250, 0]);
   });
 
   test('a relaunch with no changes downloads no record and pushes nothing', async () => {
@@ -229,6 +229,24 @@ describe('failures', () => {
       'synced',
       200,
     ]);
+  });
+
+  test('a subscription that hangs is reported, and its connection is reset after 1 second', async () => {
+    const phone = await createSignedInPhone(server);
+    const { subscribe } = phone.cloud;
+    phone.cloud.subscribe = (_uid, _collection, _cursor, listener) => {
+      setTimeout(() => listener.onDocuments([], false));
+      return () => undefined;
+    };
+    await phone.restart();
+    await wait();
+    expect(phone.getStatus().phase).toBe('unreachable');
+
+    phone.cloud.subscribe = subscribe;
+    await wait(1000);
+
+    expect(phone.getStatus().phase).toBe('synced');
+    expect(phone.cloud.requests.filter((name) => name === 'resetConnection')).toHaveLength(1);
   });
 
   test('one refused record blocks no other and stays on the phone', async () => {

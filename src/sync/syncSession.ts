@@ -42,6 +42,7 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
   let state = initialState;
   let stateWrite: Promise<unknown> = Promise.resolve();
   let isConnected: boolean | undefined;
+  let isPullDue = false;
   let isStopped = false;
 
   const context: SyncContext = {
@@ -50,7 +51,7 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
     getShards: () => store.getState().shards,
     storeRecords: (records) =>
       store.writeEnvelopes(({ shards }) => (isStopped ? [] : planRemoteWrites(shards, records))),
-    onChange: publishStatus,
+    onChange: handleChange,
   };
   const pusher = createPusher(context);
   const puller = createPuller(context, initialState.cursors);
@@ -63,7 +64,6 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
   }
 
   function publishStatus(): void {
-    if (isStopped) return;
     const { isPushing, refusedKeys, failure: pushFailure } = pusher.getStatus();
     const { isComplete, malformedCount, cursors, failure: pullFailure } = puller.getStatus();
     const failure = pullFailure === 'signedOut' ? pullFailure : (pushFailure ?? pullFailure);
@@ -74,12 +74,23 @@ export function startSyncSession(options: SyncSessionOptions): SyncSession {
     onStatusChange({ phase, refusedKeys, malformedCount, lastSyncedAt: state.lastSyncedAt });
   }
 
-  function retry(): void {
-    for (const worker of [puller, pusher]) {
-      if (isConnected) worker.start();
-      else worker.stop();
+  /** The pull starts after the push, so that it can skip what the push has just uploaded. */
+  function handleChange(): void {
+    if (isStopped) return;
+    const { isPushing, ownSequence } = pusher.getStatus();
+    if (isPullDue && !isPushing) {
+      isPullDue = false;
+      puller.start(ownSequence);
     }
     publishStatus();
+  }
+
+  function retry(): void {
+    isPullDue = isConnected === true;
+    puller.stop();
+    if (isConnected) pusher.start();
+    else pusher.stop();
+    handleChange();
   }
 
   const unsubscribeFromStore = store.subscribe((current, previous) => {

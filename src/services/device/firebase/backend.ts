@@ -1,4 +1,5 @@
 import { signInWithCustomToken, type ReactNativeAsyncStorage } from 'firebase/auth';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 
 import { memoizeLatest } from '@/domain/memoize';
@@ -78,6 +79,11 @@ export function createFirebaseBackend(
         onDocuments,
         onError: (error) => onError(toUserError(uid, error)),
       }),
+    resetConnection() {
+      // Firestore queues its operations, so these two run in order and before any later subscription.
+      disableNetwork(getConnection().firestore);
+      enableNetwork(getConnection().firestore);
+    },
     getEntitlement: (uid) => sendUserRequest(uid, () => readEntitlement(getConnection().firestore, uid)),
     suggestCategory: (uid, purchase) => sendUserRequest(uid, () => callFunction('suggestCategory', purchase)),
   };
