@@ -13,7 +13,15 @@ import { SCENARIOS } from './sampleBooks/scenarios';
 
 function preparePreview(standIns: StandInServices, settings: DevelopmentSettings): Services {
   standIns.documentPicker.chooseDocument = chooseBrowserFile;
-  standIns.fileSharing.onShare = downloadBrowserFile;
+  standIns.fileSharing.onShare = (file) => {
+    // A page cannot produce a PDF file, so the preview downloads the packet's markup.
+    const bytes = new TextEncoder().encode(standIns.printer.printedPages.at(-1));
+    downloadBrowserFile(
+      file.mimeType === 'application/pdf'
+        ? { name: `${file.name}.html`, mimeType: 'text/html', bytes }
+        : file,
+    );
+  };
   // Browser tests and screenshots change the stand-ins through this while the app runs.
   Object.assign(globalThis, { milepenny: { standIns, results: settings.results } });
   return { ...standIns, storage: settings.scenario ? standIns.storage : AsyncStorage };

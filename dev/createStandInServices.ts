@@ -16,6 +16,7 @@ import { createFakePrinter } from './fakePrinter';
 import { createFakeReminders } from './fakeReminders';
 import { createFakeSpeechRecognizer } from './fakeSpeechRecognizer';
 import { createFakeStorage } from './fakeStorage';
+import { createFakeSystem } from './fakeSystem';
 import { createFakeTextRecognizer } from './fakeTextRecognizer';
 import { serializeSample, type Sample } from './sampleBooks/sample';
 import { createSampleImages } from './sampleReceipts';
@@ -26,6 +27,7 @@ export interface StandInServices extends Services {
   clock: FakeClock;
   storage: ReturnType<typeof createFakeStorage>;
   links: ReturnType<typeof createFakeLinks>;
+  system: ReturnType<typeof createFakeSystem>;
   speechRecognizer: ReturnType<typeof createFakeSpeechRecognizer>;
   imagePicker: ReturnType<typeof createFakeImagePicker>;
   textRecognizer: ReturnType<typeof createFakeTextRecognizer>;
@@ -62,6 +64,7 @@ export function createStandInServices({
     storage: createFakeStorage(serializeSample(sample), () => results.storage),
     datePicker: FAKE_DATE_PICKER,
     links: createFakeLinks(initialUrl),
+    system: createFakeSystem(),
     speechRecognizer: createFakeSpeechRecognizer(() => results.speech),
     imagePicker: createFakeImagePicker(() => results.imagePicker),
     textRecognizer: createFakeTextRecognizer(() => results.textRecognizer),

@@ -6,24 +6,13 @@ import { applyResult } from './standInDelay';
 /** `denied` applies to the camera only, because the photo library needs no permission. */
 export const IMAGE_PICKER_RESULTS = ['success', 'cancelled', 'denied', 'failed', 'slow'] as const;
 
-export interface FakeImagePicker extends ImagePicker {
-  settingsOpenCount: number;
-}
-
-export function createFakeImagePicker(
-  getResult: () => (typeof IMAGE_PICKER_RESULTS)[number],
-): FakeImagePicker {
-  const picker: FakeImagePicker = {
-    settingsOpenCount: 0,
+export function createFakeImagePicker(getResult: () => (typeof IMAGE_PICKER_RESULTS)[number]): ImagePicker {
+  return {
     async pickImage(source) {
       const result = getResult();
       await applyResult('image picker', result);
       if (result === 'cancelled' || (result === 'denied' && source === 'camera')) return { status: result };
       return { status: 'picked', image: SAMPLE_RECEIPT_IMAGE };
     },
-    async openSettings() {
-      picker.settingsOpenCount += 1;
-    },
   };
-  return picker;
 }

@@ -8,7 +8,6 @@ export const REMINDER_RESULTS = ['granted', 'denied', 'undetermined', 'failed', 
 
 export interface FakeReminders extends Reminders {
   scheduled: readonly Reminder[];
-  settingsOpenCount: number;
   /** Before the app subscribes, this is the tap that launches it. */
   tapReminder(taxYear: number): void;
 }
@@ -24,12 +23,8 @@ export function createFakeReminders(getResult: () => (typeof REMINDER_RESULTS)[n
 
   const reminders: FakeReminders = {
     scheduled: [],
-    settingsOpenCount: 0,
     getPermission,
     requestPermission: getPermission,
-    async openSettings() {
-      reminders.settingsOpenCount += 1;
-    },
     async replaceSchedule(schedule) {
       await applyResult('reminders', getResult());
       reminders.scheduled = schedule;

@@ -24,7 +24,6 @@ export interface FakeSpeechRecognizer extends SpeechRecognizer {
   /** The hints of the latest recording. Null before the first one. */
   latestHints: readonly string[] | null;
   isRecording: boolean;
-  openSettingsCount: number;
 }
 
 const TICK_MS = 100;
@@ -78,7 +77,6 @@ export function createFakeSpeechRecognizer(getResult: () => SpeechResult): FakeS
     downloadResult: 'success',
     latestHints: null,
     isRecording: false,
-    openSettingsCount: 0,
     startRecording(hints, listener) {
       recognizer.latestHints = hints;
       const result = getResult();
@@ -92,9 +90,6 @@ export function createFakeSpeechRecognizer(getResult: () => SpeechResult): FakeS
       await applyResult('speech', recognizer.downloadResult);
       hasModel = recognizer.downloadResult !== 'scheduled';
       return hasModel;
-    },
-    async openSettings() {
-      recognizer.openSettingsCount += 1;
     },
   };
   return recognizer;

@@ -28,6 +28,13 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
 
+// With a global Buffer, this library assumes Node's TextDecoder and throws on Expo's. A phone has no
+// Buffer, so the library is loaded without one before any test imports it.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/encoding.js');
+globalThis.Buffer = nodeBuffer;
+
 beforeEach(() => {
   const window = { width: 390, height: 844, scale: 3, fontScale: 1 };
   Dimensions.set({ window, screen: window });

@@ -233,14 +233,14 @@ export function createPhotographerSample(): Sample {
       ],
       homeOffice: [{ id: '2026', squareFeet: 140, monthCount: 12 }],
       payments: paymentDates.flatMap((date, index) => [
-        buildPayment({ date, quarter: (index + 1) as Quarter, amountCents: 400_000 }),
+        buildPayment({ date, quarter: (index + 1) as Quarter, amountCents: 340_000 }),
         ...(index < 2
           ? [
               buildPayment({
                 date,
                 quarter: (index + 1) as Quarter,
                 jurisdiction: 'california',
-                amountCents: [80_000, 105_000][index],
+                amountCents: [50_000, 65_000][index],
               }),
             ]
           : []),

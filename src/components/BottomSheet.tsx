@@ -1,5 +1,6 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -91,6 +92,10 @@ function SheetLayout({ title, onClose, children, footer }: BottomSheetProps): Re
 export function BottomSheet(props: BottomSheetProps): ReactElement {
   const close = useEffectEvent(props.onClose);
   useHiddenBackground();
+
+  // A link or a reminder can open another screen while the sheet is up.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => close()), [navigation]);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -147,7 +147,7 @@ const styles = StyleSheet.create({
   },
   stackedBody: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch', rowGap: SPACING.xs },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 92, gap: 1 },
-  values: { alignItems: 'flex-end', gap: 1, maxWidth: '100%' },
+  values: { alignItems: 'flex-end', marginLeft: 'auto', gap: 1, maxWidth: '100%' },
   stackedValues: { alignItems: 'flex-start' },
   detail: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
 });

@@ -10,6 +10,7 @@ import { useIsLargeText } from '@/theme/typography';
 
 import { IconButton } from './Button';
 import { Caption, Text } from './Text';
+import { YearSelector } from './YearSelector';
 
 /** The padding of a screen's content. A virtualized list passes it as `contentContainerStyle`. */
 export const CONTENT_PADDING = {
@@ -31,6 +32,7 @@ interface PageProps {
 interface ScreenProps extends PageProps {
   title: string;
   headerAction?: ReactNode;
+  hasYearSelector?: boolean;
 }
 
 export function Disclaimer(): ReactElement {
@@ -72,14 +74,17 @@ export function Page(props: PageProps & { header?: ReactNode; isAboveTabBar?: bo
 }
 
 /** The root screen of a tab, with a large title. */
-export function TabScreen({ title, headerAction, ...pageProps }: ScreenProps): ReactElement {
+export function TabScreen({ title, headerAction, hasYearSelector, ...pageProps }: ScreenProps): ReactElement {
   const styles = useStyles();
   const header = (
     <View style={styles.tabHeader}>
       <Text role="heading" variant="title" maxFontSizeMultiplier={1.6}>
         {title}
       </Text>
-      <View style={styles.tabActions}>{headerAction}</View>
+      <View style={styles.tabActions}>
+        {hasYearSelector && <YearSelector />}
+        {headerAction}
+      </View>
     </View>
   );
   return <Page {...pageProps} header={header} isAboveTabBar />;
@@ -89,6 +94,7 @@ export function TabScreen({ title, headerAction, ...pageProps }: ScreenProps): R
 export function Screen({
   title,
   headerAction,
+  hasYearSelector,
   isModal,
   ...pageProps
 }: ScreenProps & { isModal?: boolean }): ReactElement {
@@ -96,7 +102,7 @@ export function Screen({
   const navigation = useNavigation();
   const sideStyle = useIsLargeText()
     ? undefined
-    : [styles.headerSide, Boolean(headerAction) && styles.wideHeaderSide];
+    : [styles.headerSide, Boolean(headerAction || hasYearSelector) && styles.wideHeaderSide];
   const header = (
     <View style={styles.header}>
       <View style={sideStyle}>
@@ -109,7 +115,14 @@ export function Screen({
       <Text role="heading" variant="heading" align="center" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
-      <View style={[styles.headerAction, sideStyle]}>{headerAction}</View>
+      <View style={[styles.headerAction, sideStyle]}>
+        {headerAction}
+        {hasYearSelector && (
+          <View style={styles.yearSelector}>
+            <YearSelector />
+          </View>
+        )}
+      </View>
     </View>
   );
   return <Page {...pageProps} header={header} />;
@@ -147,5 +160,6 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'flex-end',
     marginLeft: 'auto',
   },
+  yearSelector: { marginRight: SPACING.md },
   title: { flexShrink: 1 },
 }));

@@ -1,4 +1,4 @@
-// Controls that open a figure's source sheet, for layouts that `FigureRow` does not cover.
+// Controls that open a figure's source sheet.
 import { useState, type ReactElement } from 'react';
 
 import type { Figure } from '@/domain/tax/figures/figure';
@@ -7,6 +7,9 @@ import type { Action } from './Button';
 import { ListRow, type RowContentProps } from './ListRow';
 import { SourceSheet } from './SourceSheet';
 import { SummaryCard, type Statistic } from './SummaryCard';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const SOURCE_HINT = 'Shows how this is worked out, and its source';
 
 interface SourceProps {
   figure: Figure;
@@ -33,7 +36,25 @@ export function SourceRow({ figure, action, ...rowProps }: SourceProps & RowCont
     <SourceControl
       figure={figure}
       action={action}
-      renderControl={(openSheet) => <ListRow {...rowProps} onPress={openSheet} />}
+      renderControl={(openSheet) => (
+        <ListRow {...rowProps} accessibility={{ accessibilityHint: SOURCE_HINT }} onPress={openSheet} />
+      )}
+    />
+  );
+}
+
+export function SourceTouchable({
+  figure,
+  action,
+  ...touchableProps
+}: SourceProps & TouchableProps): ReactElement {
+  return (
+    <SourceControl
+      figure={figure}
+      action={action}
+      renderControl={(openSheet) => (
+        <Touchable {...touchableProps} accessibilityHint={SOURCE_HINT} onPress={openSheet} />
+      )}
     />
   );
 }

@@ -91,7 +91,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.toast,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
-  message: { flexGrow: 1, flexBasis: 110, paddingVertical: SPACING.md },
+  message: { flexGrow: 1, flexBasis: 110, marginVertical: SPACING.md },
   actions: { flexDirection: 'row', gap: SPACING.lg },
   action: {
     minHeight: MIN_TOUCH_SIZE,

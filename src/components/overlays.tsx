@@ -21,7 +21,11 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   });
   const [actions] = useState<OverlayActions>(() => ({
     showToast: (content) => setToast(({ key }) => ({ key: key + 1, content })),
-    addSheetCount: (difference) => setSheetCount((count) => count + difference),
+    addSheetCount(difference) {
+      setSheetCount((count) => count + difference);
+      // A toast would cover the new sheet's buttons.
+      if (difference > 0) setToast(({ key }) => ({ key, content: null }));
+    },
   }));
   return (
     <OverlayContext value={actions}>

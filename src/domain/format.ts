@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { addDaysToDate, getYear, toLocalDate, type IsoDate } from './dates';
+import { addDaysToDate, getMonthIndex, getYear, toLocalDate, type IsoDate } from './dates';
 import type { Cents } from './money';
 
 const MINUS_SIGN = '−';
@@ -20,7 +20,7 @@ export const MONTH_NAMES = [
   'December',
 ] as const;
 
-function groupThousands(digits: string): string {
+export function groupThousands(digits: string): string {
   return digits.replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
@@ -74,12 +74,12 @@ export function formatCount(count: number, singular: string, plural: string = `$
 
 /** "Dec 30, 2026". */
 export function formatDate(date: IsoDate): string {
-  return format(toLocalDate(date), 'MMM d, yyyy');
+  return `${formatMonthDay(date)}, ${getYear(date)}`;
 }
 
 /** "Dec 30". */
 export function formatMonthDay(date: IsoDate): string {
-  return format(toLocalDate(date), 'MMM d');
+  return `${MONTH_NAMES[getMonthIndex(date)]!.slice(0, 3)} ${Number(date.slice(8))}`;
 }
 
 /** "Wed, Dec 30". */

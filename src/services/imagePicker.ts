@@ -12,6 +12,4 @@ export type ImagePickResult = { status: 'picked'; image: PickedImage } | { statu
 export interface ImagePicker {
   /** Asks for the camera permission when `source` needs it. Rejects when the image cannot be decoded. */
   pickImage(source: ImageSource): Promise<ImagePickResult>;
-  /** Opens the system's settings for this app, where the user can grant the camera permission. */
-  openSettings(): Promise<void>;
 }

@@ -7,8 +7,6 @@ export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 export interface Reminders {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-  /** Opens the app's page in the system settings. */
-  openSettings(): Promise<void>;
   /** Cancels every scheduled reminder and schedules `reminders`. Calls must not overlap. */
   replaceSchedule(reminders: readonly Reminder[]): Promise<void>;
   /** Reports each tap once, including the one that launched the app. Returns a function that unsubscribes. */

@@ -14,6 +14,7 @@ import type { MediaStore } from './mediaStore';
 import type { Printer } from './printer';
 import type { Reminders } from './reminders';
 import type { SpeechRecognizer } from './speechRecognizer';
+import type { System } from './system';
 import type { TextRecognizer } from './textRecognizer';
 
 /** Everything outside the app. An entry point builds this object and passes it to `App`. */
@@ -23,6 +24,7 @@ export interface Services {
   storage: KeyValueStorage;
   datePicker: DatePicker;
   links: Links;
+  system: System;
   speechRecognizer: SpeechRecognizer;
   imagePicker: ImagePicker;
   textRecognizer: TextRecognizer;

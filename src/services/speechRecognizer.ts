@@ -35,6 +35,4 @@ export interface SpeechRecognizer {
   startRecording(hints: readonly string[], listener: RecordingListener): Recording;
   /** Resolves to false when the system will finish the download later. Rejects when it fails. */
   downloadModel(): Promise<boolean>;
-  /** Opens the system's settings for this app. */
-  openSettings(): Promise<void>;
 }

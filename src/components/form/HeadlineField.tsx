@@ -1,7 +1,8 @@
 import { useField } from 'formik';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 
+import { groupThousands } from '@/domain/format';
 import type { ColorName } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme';
@@ -35,9 +36,11 @@ export function HeadlineField({
   autoFocus,
   children,
 }: HeadlineFieldProps): ReactElement {
-  const [{ value }, , { setValue, setTouched }] = useField<string>(name);
+  const [{ value: text }, , { setValue, setTouched }] = useField<string>(name);
   const { colors } = useTheme();
   const inputRef = useRef<NativeTextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const value = isFocused ? text : text.replace(/^\d+/, groupThousands);
   const fontSize = useHeadlineFontSize(value.length + 2);
   const font = { ...TEXT_STYLES.amount, fontSize, lineHeight: fontSize * 1.25 };
   return (
@@ -66,8 +69,12 @@ export function HeadlineField({
             returnKeyType="done"
             placeholder={PLACEHOLDER}
             value={value}
-            onChangeText={(text) => setValue(text)}
-            onBlur={() => value && setTouched(true)}
+            onChangeText={(typedText) => setValue(typedText)}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => {
+              setIsFocused(false);
+              if (text) setTouched(true);
+            }}
             style={[font, styles.input, { color: colors[color] }]}
           />
         </View>

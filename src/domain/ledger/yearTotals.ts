@@ -1,4 +1,5 @@
 import { getMonthIndex, type IsoDate } from '../dates';
+import { groupByKey } from '../groupByKey';
 import { memoizeLatest } from '../memoize';
 import { sumBy, type Cents } from '../money';
 import { listEntriesInYear, type Books } from './books';
@@ -82,20 +83,17 @@ function totalExpenses(
 }
 
 function totalTrips(trips: readonly Trip[], profile: TaxProfile): MileageTotal[] {
-  const tripsByRate = new Map<MileageRate, Trip[]>();
-  for (const trip of trips) {
-    const rate = findMileageRate(trip.date);
-    if (!rate) continue;
-    if (!tripsByRate.has(rate)) tripsByRate.set(rate, []);
-    tripsByRate.get(rate)?.push(trip);
-  }
-  return [...tripsByRate]
-    .map(([rate, rateTrips]) => ({
-      rate,
-      tripCount: rateTrips.length,
-      miles: sumMiles(rateTrips),
-      deductionCents: sumBy(rateTrips, (trip) => computeTripDeduction(trip, profile.vehicleMethod)),
-    }))
+  return [...groupByKey(trips, (trip) => findMileageRate(trip.date))]
+    .flatMap(([rate, rateTrips]) =>
+      rate
+        ? {
+            rate,
+            tripCount: rateTrips.length,
+            miles: sumMiles(rateTrips),
+            deductionCents: sumBy(rateTrips, (trip) => computeTripDeduction(trip, profile.vehicleMethod)),
+          }
+        : [],
+    )
     .sort((left, right) => (left.rate.effectiveFrom < right.rate.effectiveFrom ? -1 : 1));
 }
 

@@ -1,5 +1,6 @@
 // Every bundled rate in readable form, with its source.
 import { formatDate, formatDollars } from '../format';
+import { getReturnDueDate, RETURN_DUE_DATE_SOURCES } from './quarterlies/returnDueDate';
 import { getRates } from './rates';
 import { formatMileageRate } from '../ledger/mileage';
 import * as california from './rates/californiaConstants';
@@ -107,6 +108,7 @@ function listFederalItems(year: number, status: FilingStatus): CatalogItem[] {
     ),
     toItem(federal.FEDERAL_ESTIMATED_TAX, describeEstimatedTax),
     toItem(rates.dueDates, describeDueDates),
+    { source: RETURN_DUE_DATE_SOURCES.federal, text: formatDate(getReturnDueDate(year)) },
     toItem(rates.form1099Threshold, formatDollars),
   ];
 }
@@ -127,6 +129,7 @@ function listCaliforniaItems(year: number, status: FilingStatus): CatalogItem[] 
     toItem(california.CALIFORNIA_SECTION_179, describeSection179),
     toItem(california.CALIFORNIA_ESTIMATED_TAX, describeEstimatedTax),
     toItem(rates.dueDates, describeDueDates),
+    { source: RETURN_DUE_DATE_SOURCES.california, text: formatDate(getReturnDueDate(year)) },
     toItem(
       rates.llcAnnualTax,
       (tax) => `${formatDollars(tax.amount)}, first year ${formatDollars(tax.firstYearAmount)}`,

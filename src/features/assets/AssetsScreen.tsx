@@ -11,7 +11,6 @@ import { NoRatesState } from '@/components/NoRatesState';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/Section';
 import { FigureCard } from '@/components/SourceControls';
-import { YearSelector } from '@/components/YearSelector';
 import { getYear } from '@/domain/dates';
 import { formatMoney, formatShortMoney, joinDetails } from '@/domain/format';
 import type { Asset } from '@/domain/ledger/records';
@@ -90,7 +89,7 @@ export function AssetsScreen(): ReactElement {
     left.placedInService < right.placedInService ? 1 : -1,
   );
   const addAction = { label: 'Add an asset', onPress: () => navigation.navigate('AssetForm') };
-  const screenProps = { title: 'Assets', headerAction: <YearSelector />, hasDisclaimer: true };
+  const screenProps = { title: 'Assets', hasYearSelector: true, hasDisclaimer: true };
 
   if (yearEstimate && assets.length > 0) {
     return (

@@ -12,9 +12,10 @@ import { useShowUndoToast, useWriteAction } from '@/components/useWriteAction';
 import { summarizeImport, type ImportSummary } from '@/domain/capture/bank/imports';
 import { formatCount, formatInteger } from '@/domain/format';
 import { useDraftActions } from '@/features/drafts/useDraftActions';
+import { useQuotaLabel } from '@/features/plans/useQuotaLabel';
 import { useAppNavigation } from '@/navigation/hooks';
 import { removeImport } from '@/store/commands/bankImports';
-import { useAppStore, useBooks, useRemainingQuota } from '@/store/hooks';
+import { useAppStore, useBooks } from '@/store/hooks';
 
 import { formatDateRange } from './messages';
 
@@ -68,7 +69,7 @@ type Guard = ReturnType<typeof useDoubleTapGuard>;
 function ResultFooter({ readyIds, guard }: { readyIds: readonly string[]; guard: Guard }): ReactElement {
   const navigation = useAppNavigation();
   const { confirm } = useDraftActions();
-  const remainingCount = useRemainingQuota('expensesConfirmed');
+  const quotaLabel = useQuotaLabel('expensesConfirmed');
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function confirmReadyDrafts(): Promise<void> {
@@ -89,9 +90,7 @@ function ResultFooter({ readyIds, guard }: { readyIds: readonly string[]; guard:
       ) : (
         <Button label="Done" onPress={() => guard(navigation.goBack)} />
       )}
-      {readyIds.length > 0 && Number.isFinite(remainingCount) && (
-        <Caption align="center">{formatCount(remainingCount, 'free expense')} left this month</Caption>
-      )}
+      {readyIds.length > 0 && quotaLabel && <Caption align="center">{quotaLabel}</Caption>}
     </>
   );
 }

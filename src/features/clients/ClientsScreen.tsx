@@ -10,7 +10,6 @@ import { Screen } from '@/components/Screen';
 import { Footnote, SectionHeader } from '@/components/Section';
 import { Caption } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { YearSelector } from '@/components/YearSelector';
 import { formatMoney, formatRoundedMoney, joinDetails } from '@/domain/format';
 import { getYearTotals } from '@/domain/ledger/yearTotals';
 import { computeProfit, sumProfitTotals, type ClientProfit } from '@/domain/yearEnd/clientProfit';
@@ -90,7 +89,7 @@ export function ClientsScreen(): ReactElement {
   const year = useSelectedYear();
   const profits = useClientProfits(year);
   return (
-    <Screen title="Clients" headerAction={<YearSelector />} isScrollable={profits.length === 0} hasDisclaimer>
+    <Screen title="Clients" hasYearSelector isScrollable={profits.length === 0} hasDisclaimer>
       {profits.length > 0 ? (
         <ClientList profits={profits} year={year} />
       ) : (

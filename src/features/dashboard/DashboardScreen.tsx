@@ -6,12 +6,12 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { MonthlyChart } from '@/components/MonthlyChart';
 import { Disclaimer, TabScreen } from '@/components/Screen';
-import { YearSelector } from '@/components/YearSelector';
 import { formatRoundedMoney, MONTH_NAMES } from '@/domain/format';
 import { listPendingDrafts } from '@/domain/ledger/drafts';
 import { getYearTotals, type YearTotals } from '@/domain/ledger/yearTotals';
 import { NextPaymentRows } from '@/features/quarterlies/NextPaymentRows';
 import { useNextPayments } from '@/features/quarterlies/useNextPayments';
+import { DamagedBooksNotice } from '@/features/recovery/DamagedBooksNotice';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useBooks, useSelectedYear, useYearEstimate } from '@/store/hooks';
 
@@ -48,7 +48,8 @@ export function DashboardScreen(): ReactElement {
   const draftCount = listPendingDrafts(books).length;
 
   return (
-    <TabScreen title="Dashboard" headerAction={<YearSelector />}>
+    <TabScreen title="Dashboard" hasYearSelector>
+      <DamagedBooksNotice />
       <TaxSummaryCard totals={totals} yearEstimate={yearEstimate} />
       <QuickActions />
       {(nextPayments.length > 0 || draftCount > 0) && (

@@ -8,11 +8,11 @@ import { useShowToast } from '@/components/overlays';
 import { CONTENT_PADDING, Screen } from '@/components/Screen';
 import { Caption } from '@/components/Text';
 import { useDoubleTapGuard } from '@/components/useDoubleTapGuard';
-import { formatCount } from '@/domain/format';
 import { listPendingDrafts } from '@/domain/ledger/drafts';
 import type { Draft } from '@/domain/ledger/records';
+import { useQuotaLabel } from '@/features/plans/useQuotaLabel';
 import { useAppNavigation } from '@/navigation/hooks';
-import { useBooks, useRemainingQuota } from '@/store/hooks';
+import { useBooks } from '@/store/hooks';
 import { SPACING } from '@/theme/metrics';
 
 import { DraftCard, SelectableDraftCard } from './DraftCard';
@@ -27,7 +27,7 @@ function toggleMember(ids: ReadonlySet<string>, id: string): Set<string> {
 export function DraftsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const drafts = listPendingDrafts(useBooks());
-  const remainingCount = useRemainingQuota('expensesConfirmed');
+  const quotaLabel = useQuotaLabel('expensesConfirmed');
   const actions = useDraftActions();
   const showToast = useShowToast();
   // After a card leaves, the next one moves under the finger, so one guard covers the whole list.
@@ -91,7 +91,7 @@ export function DraftsScreen(): ReactElement {
       Swipe right to confirm, left to discard.
     </Caption>
   );
-  const showsQuota = Number.isFinite(remainingCount) && drafts.some((draft) => draft.kind === 'expense');
+  const showsQuota = quotaLabel !== undefined && drafts.some((draft) => draft.kind === 'expense');
   const footer = (selection || showsQuota) && (
     <>
       {selection && (
@@ -109,9 +109,7 @@ export function DraftsScreen(): ReactElement {
           />
         </View>
       )}
-      {showsQuota && (
-        <Caption align="center">{formatCount(remainingCount, 'free expense')} left this month</Caption>
-      )}
+      {showsQuota && <Caption align="center">{quotaLabel}</Caption>}
     </>
   );
   return (

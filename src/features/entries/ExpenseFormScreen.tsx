@@ -10,7 +10,7 @@ import { SwitchField } from '@/components/form/SwitchField';
 import { NoteField, TextField, WholeNumberField } from '@/components/form/TextField';
 import { createCategorizer } from '@/domain/capture/categorizer';
 import { getYear } from '@/domain/dates';
-import { formatCount, formatMoney } from '@/domain/format';
+import { formatMoney } from '@/domain/format';
 import { getCategory } from '@/domain/ledger/categories';
 import { createExpensePayload } from '@/domain/ledger/drafts';
 import {
@@ -25,9 +25,10 @@ import { indexLatestExpenseByPayee, listRecentPayees } from '@/domain/ledger/rec
 import { parseAmount, type Cents } from '@/domain/money';
 import { normalizeName } from '@/domain/text';
 import { SuggestionChip } from '@/features/cloud/SuggestionChip';
+import { useQuotaLabel } from '@/features/plans/useQuotaLabel';
 import { ReceiptField } from '@/features/receipts/ReceiptField';
 import { saveRecord } from '@/store/commands/records';
-import { useAppStore, useBooks, useRemainingQuota } from '@/store/hooks';
+import { useAppStore, useBooks } from '@/store/hooks';
 
 import { CategoryField } from './CategoryField';
 import { EntryDateField } from './EntryDateField';
@@ -127,7 +128,7 @@ function ExpenseFields({
 
 export function ExpenseFormScreen(): ReactElement {
   const store = useAppStore();
-  const remainingCount = useRemainingQuota('expensesConfirmed');
+  const quotaLabel = useQuotaLabel('expensesConfirmed');
   const { mode, payload, draft, screenProps } = useEntryForm({
     kind: 'expense',
     createPayload: createExpensePayload,
@@ -138,13 +139,12 @@ export function ExpenseFormScreen(): ReactElement {
       return toExpensePayload(values);
     },
   });
-  const showsQuota = mode !== 'entry' && Number.isFinite(remainingCount);
   return (
     <FormScreen<Values>
       {...screenProps}
       initialValues={{ ...toExpenseFormValues(payload), savesRule: false }}
       schema={expenseFormSchema}
-      footnote={showsQuota ? `${formatCount(remainingCount, 'free expense')} left this month` : undefined}
+      footnote={mode === 'entry' ? undefined : quotaLabel}
     >
       <ExpenseFields mode={mode} alternativeAmountsCents={draft?.alternativeAmountsCents} />
     </FormScreen>

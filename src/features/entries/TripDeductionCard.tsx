@@ -1,9 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SourceSheet } from '@/components/SourceSheet';
+import { SourceTouchable } from '@/components/SourceControls';
 import { Caption, Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { getYear } from '@/domain/dates';
 import { formatMoney } from '@/domain/format';
 import type { Trip } from '@/domain/ledger/records';
@@ -14,27 +13,23 @@ import { createStylesHook } from '@/theme/theme';
 
 export function TripDeductionCard({ trip }: { trip: Pick<Trip, 'date' | 'miles'> }): ReactElement | null {
   const styles = useStyles();
-  const [isSourceOpen, setIsSourceOpen] = useState(false);
   const figure = describeTripDeduction(trip, useProfile(getYear(trip.date)).vehicleMethod);
   if (!figure) return null;
   return (
-    <>
-      <Touchable style={styles.card} onPress={() => setIsSourceOpen(true)}>
-        <View style={styles.labels}>
-          <Text variant="bodyStrong">{figure.label}</Text>
-          <Caption>
-            {figure.caption} ·{' '}
-            <Text variant="captionStrong" color="primary">
-              Source
-            </Text>
-          </Caption>
-        </View>
-        <Text variant="subtitle" color="positive">
-          {formatMoney(figure.amountCents)}
-        </Text>
-      </Touchable>
-      {isSourceOpen && <SourceSheet figure={figure} onClose={() => setIsSourceOpen(false)} />}
-    </>
+    <SourceTouchable style={styles.card} figure={figure}>
+      <View style={styles.labels}>
+        <Text variant="bodyStrong">{figure.label}</Text>
+        <Caption>
+          {figure.caption} ·{' '}
+          <Text variant="captionStrong" color="primary">
+            Source
+          </Text>
+        </Caption>
+      </View>
+      <Text variant="subtitle" color="positive">
+        {formatMoney(figure.amountCents)}
+      </Text>
+    </SourceTouchable>
   );
 }
 

@@ -7,10 +7,10 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { SummaryCard } from '@/components/SummaryCard';
-import { YearSelector } from '@/components/YearSelector';
 import { formatCount, joinDetails } from '@/domain/format';
 import { listEntriesInYear, type Books } from '@/domain/ledger/books';
 import type { YearEstimate } from '@/domain/tax/yearEstimate';
+import { DamagedBooksNotice } from '@/features/recovery/DamagedBooksNotice';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useBooks, useIsPaid, usePreference, useSelectedYear, useYearEstimate } from '@/store/hooks';
 
@@ -98,10 +98,11 @@ export function ExportScreen(): ReactElement | null {
   return (
     <Screen
       title="Export"
-      headerAction={<YearSelector />}
+      hasYearSelector
       footer={<ExportFooter year={year} hasPacket={hasPacket} />}
       hasDisclaimer
     >
+      <DamagedBooksNotice />
       {yearEstimate ? (
         <YearSummary yearEstimate={yearEstimate} />
       ) : (

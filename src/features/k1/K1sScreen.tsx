@@ -8,7 +8,6 @@ import { NoRatesState } from '@/components/NoRatesState';
 import { Screen } from '@/components/Screen';
 import { Footnote } from '@/components/Section';
 import { FigureCard } from '@/components/SourceControls';
-import { YearSelector } from '@/components/YearSelector';
 import { formatMoney } from '@/domain/format';
 import type { K1 } from '@/domain/ledger/records';
 import { describeK1Total, describeK1Treatment } from '@/domain/tax/figures/k1Figure';
@@ -63,7 +62,7 @@ export function K1sScreen(): ReactElement {
   return (
     <Screen
       title="K-1 income"
-      headerAction={<YearSelector />}
+      hasYearSelector
       footer={k1s.length > 0 && <Button {...addAction} />}
       hasDisclaimer
     >

@@ -6,7 +6,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { TabScreen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { InsetInput } from '@/components/TextInput';
-import { YearSelector } from '@/components/YearSelector';
 import type { EntryKind } from '@/domain/ledger/records';
 import { searchLedger } from '@/domain/ledger/search';
 import { ENTRY_KINDS } from '@/features/entries/entryKinds';
@@ -83,12 +82,6 @@ export function LedgerScreen(): ReactElement {
     setChipFilter(null);
   }
 
-  const headerAction = (
-    <>
-      <YearSelector />
-      <AddEntryButton />
-    </>
-  );
   const searchButtons = (
     <View style={styles.searchButtons}>
       {query !== '' && <IconButton icon="close-circle" label="Clear search" onPress={() => setQuery('')} />}
@@ -109,7 +102,7 @@ export function LedgerScreen(): ReactElement {
     />
   );
   return (
-    <TabScreen title="Ledger" headerAction={headerAction} isScrollable={false}>
+    <TabScreen title="Ledger" hasYearSelector headerAction={<AddEntryButton />} isScrollable={false}>
       <View style={styles.controls}>
         <SegmentedControl options={SEGMENTS} value={kind} onChange={setKind} />
         <InsetInput

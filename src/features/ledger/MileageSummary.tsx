@@ -1,10 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { SourceSheet } from '@/components/SourceSheet';
+import { SourceTouchable } from '@/components/SourceControls';
 import { Caption, Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { formatMiles, formatMonthDay, joinDetails } from '@/domain/format';
 import { formatMileageRate } from '@/domain/ledger/mileage';
 import { getYearTotals } from '@/domain/ledger/yearTotals';
@@ -17,14 +16,12 @@ export function MileageSummary({ year }: { year: number }): ReactElement | null 
   const books = useBooks();
   const profile = useProfile(year);
   const totals = getYearTotals(books, year);
-  const [isSourceOpen, setIsSourceOpen] = useState(false);
-  if (totals.mileage.length === 0) return null;
+  const figure = listExpenseLineFigures(totals, profile).find((line) => line.entries === 'carAndTruck');
+  if (!figure || totals.mileage.length === 0) return null;
 
-  const figure =
-    isSourceOpen && listExpenseLineFigures(totals, profile).find((line) => line.entries === 'carAndTruck');
   return (
     <View style={styles.container}>
-      <Touchable disabled={profile.vehicleMethod === 'actualCosts'} onPress={() => setIsSourceOpen(true)}>
+      <SourceTouchable figure={figure}>
         <Card style={styles.card}>
           {totals.mileage.map(({ rate, miles }) => (
             <View key={rate.effectiveFrom} style={styles.column}>
@@ -41,8 +38,7 @@ export function MileageSummary({ year }: { year: number }): ReactElement | null 
             </View>
           ))}
         </Card>
-      </Touchable>
-      {figure && <SourceSheet figure={figure} onClose={() => setIsSourceOpen(false)} />}
+      </SourceTouchable>
     </View>
   );
 }

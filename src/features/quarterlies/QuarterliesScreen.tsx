@@ -13,7 +13,6 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { useOpenUrl } from '@/components/SourceSheet';
 import { Text } from '@/components/Text';
 import { useWriteAction } from '@/components/useWriteAction';
-import { YearSelector } from '@/components/YearSelector';
 import { formatDate } from '@/domain/format';
 import { describeBalance } from '@/domain/tax/figures/installmentFigures';
 import { describeSafeHarbor } from '@/domain/tax/figures/safeHarborFigure';
@@ -22,6 +21,7 @@ import { listPaymentPlans, type PaymentPlan } from '@/domain/tax/quarterlies/ins
 import { getDefaultPaymentPeriod } from '@/domain/tax/quarterlies/paymentForm';
 import { getReturnDueDate } from '@/domain/tax/quarterlies/returnDueDate';
 import type { YearEstimate } from '@/domain/tax/yearEstimate';
+import { DamagedBooksNotice } from '@/features/recovery/DamagedBooksNotice';
 import { RemindersSettingsRow } from '@/features/reminders/RemindersSettingsRow';
 import { useAppNavigation, useRouteParams } from '@/navigation/hooks';
 import { updateProfile } from '@/store/commands/records';
@@ -154,10 +154,12 @@ export function QuarterliesScreen(): ReactElement {
   return (
     <Screen
       title="Quarterlies"
-      headerAction={routeYear ? yearLabel : <YearSelector />}
+      hasYearSelector={!routeYear}
+      headerAction={routeYear && yearLabel}
       footer={yearEstimate && <Button label="Add a payment" onPress={addPayment} />}
       hasDisclaimer
     >
+      <DamagedBooksNotice />
       <EarlierYearNotice year={year} />
       {yearEstimate ? <YearQuarterlies yearEstimate={yearEstimate} /> : <NoRatesState year={year} />}
     </Screen>

@@ -13,11 +13,11 @@ interface PickFailureNoticeProps {
 }
 
 export function PickFailureNotice({ failure, libraryAction }: PickFailureNoticeProps): ReactElement {
-  const { imagePicker } = useServices();
+  const { system } = useServices();
   if (failure === 'failed') {
     return <Notice tone="negative" message="That photo couldn’t be opened. Try again, or use another one." />;
   }
-  const settingsAction = { label: 'Open Settings', onPress: () => imagePicker.openSettings() };
+  const settingsAction = { label: 'Open Settings', onPress: () => system.openSettings() };
   return (
     <Notice
       tone="accent"

@@ -36,7 +36,7 @@ describe('a scan', () => {
   test('offers Settings and the library when the camera is denied', async () => {
     const app = await scanWithCamera({ results: { imagePicker: 'denied' } });
     await press('Open Settings');
-    expect(app.services.imagePicker.settingsOpenCount).toBe(1);
+    expect(app.services.system.openSettingsCount).toBe(1);
     await press('Choose from library');
     expect(screen.getByText('Blue Bottle Coffee')).toBeOnTheScreen();
   });

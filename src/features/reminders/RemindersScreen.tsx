@@ -80,12 +80,12 @@ function UpcomingReminders(): ReactElement {
 }
 
 function PermissionNotice({ status }: { status: ReminderStatus }): ReactElement {
-  const { reminders } = useServices();
+  const { reminders, system } = useServices();
   const { refetch } = useReminderPermission();
   const showToast = useShowToast();
   const action =
     status === 'denied'
-      ? { label: 'Open phone settings', run: reminders.openSettings }
+      ? { label: 'Open phone settings', run: system.openSettings }
       : { label: 'Allow notifications', run: reminders.requestPermission };
   const runAction = (): unknown =>
     action.run().then(

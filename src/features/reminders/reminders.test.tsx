@@ -49,7 +49,7 @@ test('a denied permission shows in Settings until it is granted in the phone’s
   expect(getRowText('Payment reminders')).toContain('Notifications are off for Milepenny');
   await press('Payment reminders');
   await press('Open phone settings');
-  expect(app.services.reminders.settingsOpenCount).toBe(1);
+  expect(app.services.system.openSettingsCount).toBe(1);
 
   app.results.reminders = 'granted';
   await app.setAppState('active');

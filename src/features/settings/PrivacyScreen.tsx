@@ -45,6 +45,11 @@ const LEAVING_PHONE: Feature[] = [
       'A draft’s description and amount go through our server to an AI model. Nothing else does, and never a photo.',
   },
   {
+    icon: 'chatbubble-outline',
+    title: 'If you use Siri',
+    subtitle: 'What you tell Siri is handled by Apple, under your Siri settings.',
+  },
+  {
     icon: 'share-outline',
     title: 'When you export or back up',
     subtitle: 'The file goes only where you send it. It isn’t encrypted.',
@@ -68,7 +73,7 @@ export function PrivacyScreen(): ReactElement {
       />
       <Section
         title="Stays on this phone"
-        footnote="On Android, receipts are read by Google’s ML Kit, on the phone. Milepenny is built without its usage reporting service."
+        footnote="On Android, receipts are read by Google’s ML Kit, on the phone. Milepenny is built without its usage reporting service, though that hasn’t been confirmed on a phone."
       >
         <ListCard>
           {ON_PHONE.map((feature) => (

@@ -6,7 +6,6 @@ import { ListRow } from '@/components/ListRow';
 import { TabScreen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Caption } from '@/components/Text';
-import { YearSelector } from '@/components/YearSelector';
 import { joinDetails } from '@/domain/format';
 import { FILING_STATUS_LABELS, VEHICLE_METHOD_LABELS } from '@/domain/ledger/profile';
 import { BackupSettingsRow } from '@/features/backup/BackupSettingsRow';
@@ -24,7 +23,7 @@ export function SettingsScreen(): ReactElement {
   const year = useSelectedYear();
   const profile = useProfile(year);
   return (
-    <TabScreen title="Settings" headerAction={<YearSelector />}>
+    <TabScreen title="Settings" hasYearSelector>
       <SubscriptionCard />
       <Section title={`Your ${year} taxes`}>
         <ListCard>

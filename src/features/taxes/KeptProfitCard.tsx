@@ -1,13 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/components/Amount';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { LegendItem } from '@/components/MonthlyChart';
-import { SourceSheet } from '@/components/SourceSheet';
+import { SourceTouchable } from '@/components/SourceControls';
 import { Caption, Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { formatMoney, formatRoundedMoney } from '@/domain/format';
 import type { Cents } from '@/domain/money';
 import { computeBusinessTax } from '@/domain/tax/businessTax';
@@ -30,7 +29,6 @@ interface Share {
 export function KeptProfitCard({ taxReturn }: { taxReturn: TaxReturn }): ReactElement {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const [isSourceOpen, setIsSourceOpen] = useState(false);
   const figure = describeKeptProfit(taxReturn);
   const tax = computeBusinessTax(taxReturn);
   const { netProfitCents } = taxReturn;
@@ -49,46 +47,43 @@ export function KeptProfitCard({ taxReturn }: { taxReturn: TaxReturn }): ReactEl
       : { label: 'State tax', color: 'controlBorder', amountCents: 0, value: 'Not included' },
   ];
   return (
-    <>
-      <Touchable onPress={() => setIsSourceOpen(true)}>
-        <Card>
-          <View>
-            <View style={styles.header}>
-              <Caption style={styles.fill}>Of {formatRoundedMoney(netProfitCents)} profit, you keep</Caption>
-              <Icon name="information-circle-outline" size={19} color="primary" />
-            </View>
-            <Amount amountCents={figure.amountCents} />
+    <SourceTouchable figure={figure}>
+      <Card>
+        <View>
+          <View style={styles.header}>
+            <Caption style={styles.fill}>Of {formatRoundedMoney(netProfitCents)} profit, you keep</Caption>
+            <Icon name="information-circle-outline" size={19} color="primary" />
           </View>
-          <View style={styles.bar}>
-            {shares
-              .filter((share) => share.amountCents > 0)
-              .map(({ label, color, amountCents }) => (
-                <View
-                  key={label}
-                  style={[
-                    styles.segment,
-                    { flexGrow: (100 * amountCents) / netProfitCents, backgroundColor: colors[color] },
-                  ]}
-                />
-              ))}
-          </View>
-          <View style={styles.legend}>
-            {shares.map(({ label, color, amountCents, value }) => (
-              <View key={label} style={{ minWidth: isLargeText ? '100%' : '50%', maxWidth: '100%' }}>
-                <LegendItem label={label} color={color} />
-                <Text variant="bodyStrong" style={styles.value}>
-                  {value ?? formatMoney(amountCents)}
-                </Text>
-              </View>
+          <Amount amountCents={figure.amountCents} />
+        </View>
+        <View style={styles.bar}>
+          {shares
+            .filter((share) => share.amountCents > 0)
+            .map(({ label, color, amountCents }) => (
+              <View
+                key={label}
+                style={[
+                  styles.segment,
+                  { flexGrow: (100 * amountCents) / netProfitCents, backgroundColor: colors[color] },
+                ]}
+              />
             ))}
-          </View>
-          {tax.otherIncomeTaxCents > 0 && (
-            <Caption>This is the tax your business adds. The totals below include your other income.</Caption>
-          )}
-        </Card>
-      </Touchable>
-      {isSourceOpen && <SourceSheet figure={figure} onClose={() => setIsSourceOpen(false)} />}
-    </>
+        </View>
+        <View style={styles.legend}>
+          {shares.map(({ label, color, amountCents, value }) => (
+            <View key={label} style={{ minWidth: isLargeText ? '100%' : '50%', maxWidth: '100%' }}>
+              <LegendItem label={label} color={color} />
+              <Text variant="bodyStrong" style={styles.value}>
+                {value ?? formatMoney(amountCents)}
+              </Text>
+            </View>
+          ))}
+        </View>
+        {tax.otherIncomeTaxCents > 0 && (
+          <Caption>This is the tax your business adds. The totals below include your other income.</Caption>
+        )}
+      </Card>
+    </SourceTouchable>
   );
 }
 

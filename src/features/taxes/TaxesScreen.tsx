@@ -8,11 +8,11 @@ import { NoRatesState } from '@/components/NoRatesState';
 import { Notice } from '@/components/Notice';
 import { TabScreen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { YearSelector } from '@/components/YearSelector';
 import { formatRoundedMoney } from '@/domain/format';
 import { describeSetAside } from '@/domain/tax/figures/businessTaxFigures';
 import type { TaxReturn } from '@/domain/tax/taxReturn';
 import type { YearEstimate } from '@/domain/tax/yearEstimate';
+import { DamagedBooksNotice } from '@/features/recovery/DamagedBooksNotice';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useSelectedYear, useYearEstimate } from '@/store/hooks';
 
@@ -100,7 +100,8 @@ export function TaxesScreen(): ReactElement {
   const year = useSelectedYear();
   const yearEstimate = useYearEstimate(year);
   return (
-    <TabScreen title="Taxes" headerAction={<YearSelector />} hasDisclaimer>
+    <TabScreen title="Taxes" hasYearSelector hasDisclaimer>
+      <DamagedBooksNotice />
       {yearEstimate ? (
         <YearTaxes yearEstimate={yearEstimate} />
       ) : (

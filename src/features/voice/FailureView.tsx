@@ -92,11 +92,11 @@ interface FailureViewProps {
 }
 
 export function FailureView({ failure, transcript, onRetry, onType }: FailureViewProps): ReactElement {
-  const { speechRecognizer } = useServices();
+  const { system } = useServices();
   const navigation = useAppNavigation();
   const retryButton = <Button label="Try again" icon="mic" onPress={onRetry} />;
   const mainButtons: Record<RecordingFailure, ReactElement | null> = {
-    denied: <Button label="Open Settings" onPress={() => speechRecognizer.openSettings()} />,
+    denied: <Button label="Open Settings" onPress={() => system.openSettings()} />,
     unsupported: null,
     modelMissing: <DownloadButton onRetry={onRetry} />,
     noSpeech: retryButton,

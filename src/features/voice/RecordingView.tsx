@@ -6,6 +6,7 @@ import { Screen } from '@/components/Screen';
 import { Caption } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { joinDetails } from '@/domain/format';
+import { useQuotaLabel } from '@/features/plans/useQuotaLabel';
 import type { RecordingListener } from '@/services/speechRecognizer';
 import { RADII, SPACING } from '@/theme/metrics';
 import { createStylesHook, useTheme } from '@/theme/theme';
@@ -13,7 +14,6 @@ import { useIsLargeText } from '@/theme/typography';
 
 import { LevelMeter } from './LevelMeter';
 import { PhrasePreview } from './PhrasePreview';
-import { useQuotaLabel } from './useQuotaLabel';
 import { useRecording } from './useRecording';
 
 /** Below this window height, the controls shrink to leave room for the transcript. */
@@ -28,7 +28,7 @@ export function RecordingView({ onEnd, onType }: RecordingViewProps): ReactEleme
   const styles = useStyles();
   const { colors } = useTheme();
   const { isListening, transcript, levels, stop } = useRecording(onEnd);
-  const quotaLabel = useQuotaLabel();
+  const quotaLabel = useQuotaLabel('voiceCaptures');
   const isShortWindow = useWindowDimensions().height < COMPACT_HEIGHT;
   const isCompact = useIsLargeText() || isShortWindow;
 

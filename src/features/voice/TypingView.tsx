@@ -7,11 +7,11 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { getTranscriptError } from '@/domain/capture/voice/voiceDraft';
 import { createTextSchema } from '@/domain/ledger/fieldSchemas';
+import { useQuotaLabel } from '@/features/plans/useQuotaLabel';
 
 import { ExampleList } from './ExampleList';
 import { PhraseFields } from './PhraseFields';
 import { useParsedPhrase } from './useParsedPhrase';
-import { useQuotaLabel } from './useQuotaLabel';
 
 interface Values {
   phrase: string;
@@ -38,7 +38,7 @@ export function TypingView({ initialText, onSubmit }: TypingViewProps): ReactEle
       schema={SCHEMA}
       showsInitialErrors={initialText !== ''}
       submitLabel="Make a draft"
-      footnote={useQuotaLabel()}
+      footnote={useQuotaLabel('voiceCaptures')}
       onSubmit={async ({ phrase }) => onSubmit(phrase.trim())}
     >
       <ListCard>

@@ -89,7 +89,7 @@ describe('recording', () => {
     await press('Open Settings');
     await press('Use the expense form');
 
-    expect(app.services.speechRecognizer.openSettingsCount).toBe(1);
+    expect(app.services.system.openSettingsCount).toBe(1);
     expect(screen.getByRole('button', { name: 'Save expense' })).toBeOnTheScreen();
   });
 

@@ -9,7 +9,6 @@ import { SourceList } from '@/components/SourceSheet';
 import { SummaryCard } from '@/components/SummaryCard';
 import { useDoubleTapGuard } from '@/components/useDoubleTapGuard';
 import { useShowUndoToast, useWriteAction } from '@/components/useWriteAction';
-import { YearSelector } from '@/components/YearSelector';
 import { formatDollars, formatInteger, formatShortMoney } from '@/domain/format';
 import type { Payer } from '@/domain/ledger/records';
 import { sumBy } from '@/domain/money';
@@ -143,7 +142,7 @@ export function ReconciliationScreen(): ReactElement {
   const year = useSelectedYear();
   const totals = listPayerTotals(useBooks(), year);
   return (
-    <Screen title="1099s" headerAction={<YearSelector />} isScrollable={totals.length === 0} hasDisclaimer>
+    <Screen title="1099s" hasYearSelector isScrollable={totals.length === 0} hasDisclaimer>
       {totals.length > 0 ? (
         <PayerList totals={totals} year={year} />
       ) : (

@@ -11,7 +11,6 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SummaryCard } from '@/components/SummaryCard';
-import { YearSelector } from '@/components/YearSelector';
 import {
   formatInteger,
   formatMoney,
@@ -174,7 +173,7 @@ export function YearCompareScreen(): ReactElement {
   const current = useYearEstimate(year);
   const previous = useYearEstimate(year - 1);
   return (
-    <Screen title="Compare" headerAction={<YearSelector />} hasDisclaimer>
+    <Screen title="Compare" hasYearSelector hasDisclaimer>
       {current ? (
         <>
           {previous?.totals.firstEntryDate ? (

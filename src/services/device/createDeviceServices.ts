@@ -14,6 +14,7 @@ import { createDeviceMediaStore } from './mediaStore';
 import { createDevicePrinter } from './printer';
 import { createDeviceReminders } from './reminders';
 import { createDeviceSpeechRecognizer } from './speechRecognizer';
+import { createDeviceSystem } from './system';
 import { createDeviceTextRecognizer } from './textRecognizer';
 
 /** Everything that needs no server. */
@@ -24,6 +25,7 @@ export function createLocalDeviceServices(): Omit<Services, 'cloud' | 'billing'>
     storage: AsyncStorage,
     datePicker: createDeviceDatePicker(),
     links: createDeviceLinks(),
+    system: createDeviceSystem(),
     speechRecognizer: createDeviceSpeechRecognizer(),
     imagePicker: createDeviceImagePicker(),
     textRecognizer: createDeviceTextRecognizer(),

@@ -1,7 +1,6 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { openSettings } from 'expo-linking';
 
 import type { ImagePicker, PickedImage } from '../imagePicker';
 
@@ -34,6 +33,5 @@ export function createDeviceImagePicker(): ImagePicker {
       new File(asset.uri).delete();
       return { status: 'picked', image };
     },
-    openSettings,
   };
 }

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { Reminder } from '@/domain/tax/quarterlies/reminderSchedule';
 
@@ -65,7 +65,6 @@ export function createDeviceReminders(): Reminders {
       await createChannel();
       return toPermissionStatus(await Notifications.requestPermissionsAsync());
     },
-    openSettings: () => Linking.openSettings(),
     replaceSchedule,
     subscribeToTaps,
   };

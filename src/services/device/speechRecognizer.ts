@@ -3,7 +3,7 @@ import {
   ExpoSpeechRecognitionModule as nativeRecognizer,
   type ExpoSpeechRecognitionErrorCode,
 } from 'expo-speech-recognition';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { Recording, RecordingFailure, RecordingListener, SpeechRecognizer } from '../speechRecognizer';
 
@@ -160,6 +160,5 @@ export function createDeviceSpeechRecognizer(): SpeechRecognizer {
       const { status } = await nativeRecognizer.androidTriggerOfflineModelDownload({ locale: LOCALE });
       return status === 'download_success';
     },
-    openSettings: () => Linking.openSettings(),
   };
 }

@@ -3,7 +3,7 @@ import { strFromU8 } from 'fflate';
 import type { Timestamp } from '@/domain/dates';
 import { COLLECTION_NAMES } from '@/domain/ledger/books';
 import type { CollectionName } from '@/domain/ledger/records';
-import type { Version } from '@/domain/sync/envelope';
+import { copyVersion, type Version } from '@/domain/sync/envelope';
 import type { PickedDocument } from '@/services/documentPicker';
 
 import {
@@ -80,8 +80,7 @@ function addRecords(backup: Backup, collection: CollectionName, partName: string
   records.forEach((record: unknown, index) => {
     if (!isBackupRecord(collection, record) || versions.has(record.id))
       throw new BackupError('damaged', `Record ${index} of ${partName} is invalid or has a duplicate id`);
-    const { id, data, deleted, updatedAt, changeIds } = record;
-    versions.set(id, { data, deleted, updatedAt, changeIds });
+    versions.set(record.id, copyVersion(record));
   });
 }
 

@@ -5,7 +5,7 @@ import { computeDigest } from '@/domain/hash';
 import { COLLECTION_NAMES } from '@/domain/ledger/books';
 import { listReceiptIds } from '@/domain/ledger/receiptIds';
 import type { CollectionName } from '@/domain/ledger/records';
-import { getCurrentVersion } from '@/domain/sync/envelope';
+import { copyVersion, getCurrentVersion } from '@/domain/sync/envelope';
 import type { MediaStore } from '@/services/mediaStore';
 
 import {
@@ -50,8 +50,7 @@ function planRecordParts(shards: Shards, collection: CollectionName): PlannedPar
   const invalidRecords: BackupRecord[] = [];
   for (const shard of listShards(shards, collection)) {
     for (const id in shard) {
-      const { data, deleted, updatedAt, changeIds } = getCurrentVersion(shard[id])!;
-      const record = { id, data, deleted, updatedAt, changeIds };
+      const record = { id, ...copyVersion(getCurrentVersion(shard[id])!) };
       (isBackupRecord(collection, record) ? validRecords : invalidRecords).push(record);
     }
   }

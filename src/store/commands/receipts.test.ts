@@ -33,11 +33,20 @@ test('only images that no record refers to are removed', async () => {
 });
 
 test('no image is removed while damaged records are set aside', async () => {
-  const { store, storage } = createTestStore();
+  const { restart, storage } = createTestStore();
   storage.values.set('milepenny/damaged/books/expenses/3', '{');
   const mediaStore = createMediaStore(['unused']);
-  await removeUnusedReceipts(store, mediaStore);
+  await removeUnusedReceipts(restart(), mediaStore);
   expect(await mediaStore.listIds()).toEqual(['unused']);
+});
+
+test('a confirmed draft does not keep the image of its deleted expense', async () => {
+  const { store } = createTestStore({
+    records: { drafts: [buildExpenseDraft({ receiptId: 'scan' }, { status: 'confirmed' })] },
+  });
+  const mediaStore = createMediaStore(['scan']);
+  await removeUnusedReceipts(store, mediaStore);
+  expect(await mediaStore.listIds()).toEqual([]);
 });
 
 test('an image stored during the cleanup is kept', async () => {

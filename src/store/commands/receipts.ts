@@ -2,7 +2,6 @@ import { listReceiptIds } from '@/domain/ledger/receiptIds';
 import type { MediaStore } from '@/services/mediaStore';
 
 import type { AppStore } from '../appStore';
-import { DAMAGED_KEY_PREFIX } from '../persistence/layout';
 
 /** Removes the images that no record refers to. Call it only while no form, scan, restore or Undo holds one. */
 export async function removeUnusedReceipts(store: AppStore, mediaStore: MediaStore): Promise<void> {
@@ -10,7 +9,6 @@ export async function removeUnusedReceipts(store: AppStore, mediaStore: MediaSto
   const storedIds = await mediaStore.listIds();
   const referencedIds = listReceiptIds(store.getState().books);
   // Records that were set aside as damaged may refer to any image.
-  const keys = await store.services.storage.getAllKeys();
-  if (keys.some((key) => key.startsWith(DAMAGED_KEY_PREFIX))) return;
+  if (store.getState().damagedValues.size > 0) return;
   await Promise.all(storedIds.filter((id) => !referencedIds.has(id)).map((id) => mediaStore.remove(id)));
 }

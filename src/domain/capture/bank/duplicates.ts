@@ -1,11 +1,12 @@
 // Matches the rows of a file against the books, the drafts and each other.
 import { MILLISECONDS_PER_DAY } from './dateCells';
-import { groupByKey } from './groupByKey';
 import { computeImportHash, getHashedAmount, type HashedFields } from './importHash';
 import { memoizeByText } from './memoizeByText';
 import type { IsoDate } from '../../dates';
+import { groupByKey } from '../../groupByKey';
 import type { Books } from '../../ledger/books';
 import { isPendingDraft } from '../../ledger/drafts';
+import { DUPLICATE_WINDOW_DAYS } from '../../ledger/limits';
 import { getPayerName } from '../../ledger/payers';
 import type { EntrySource } from '../../ledger/records';
 import type { Cents } from '../../money';
@@ -40,7 +41,6 @@ export interface MatchableRow extends HashedFields {
 
 export type KnownBooks = Pick<Books, 'expenses' | 'income' | 'trips' | 'drafts' | 'assets' | 'payers'>;
 
-const MAX_DAY_DISTANCE = 2;
 /** Exceeds the day number of any supported date. */
 const DAY_NUMBER_RANGE = 100_001;
 
@@ -117,7 +117,7 @@ function matchByAmount(rows: readonly MatchableRow[], records: readonly KnownRec
   rows.forEach((row) => {
     if (row.match || !amounts.has(row.amountCents)) return;
     const key = getKey(row);
-    for (let offset = -MAX_DAY_DISTANCE; offset <= MAX_DAY_DISTANCE; offset += 1) {
+    for (let offset = -DUPLICATE_WINDOW_DAYS; offset <= DUPLICATE_WINDOW_DAYS; offset += 1) {
       const dayRecords = recordsByKey.get(key + offset);
       if (dayRecords) candidates.push({ row, dayRecords, dayDistance: Math.abs(offset) });
     }

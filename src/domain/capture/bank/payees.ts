@@ -1,5 +1,6 @@
 // Reduces a bank's description to the name of the other party.
 import { findMerchant } from '../merchants';
+import { convertToTitleCase } from '../titleCase';
 
 /** Replaces a number or reference code in masked text. */
 const MASK = '#';
@@ -41,18 +42,9 @@ const STATE_CODES =
 const CITY_PREFIXES = 'SAN|SANTA|LOS|LAS|NEW|FORT|FT|ST|SAINT|EL|PALO|LONG|SALT LAKE|KANSAS';
 const LOCATION_SUFFIX = new RegExp(`^(.+?) (?:(?:${CITY_PREFIXES}) )?[A-Z.]+,? (${STATE_CODES})(?: USA?)?$`);
 
-const UPPERCASE_WORD = /^(?:LLC|LLP|HOA|USA|ATM|IRS|DMV|CPA|II|III|[^AEIOUYÀ-Ý]{2,}|\w&\w)$/;
-
 /** Rows of one payee usually differ only in numbers, so the masked text is a good cache key. */
 export function maskReferenceCodes(text: string): string {
   return text.replace(REFERENCE_CODE, MASK);
-}
-
-function convertToTitleCase(name: string): string {
-  if (name !== name.toUpperCase()) return name;
-  return name.replace(/[^\s/:-]+/g, (word) =>
-    UPPERCASE_WORD.test(word) ? word : word.charAt(0) + word.slice(1).toLowerCase(),
-  );
 }
 
 function removeLocation(name: string): string {

@@ -1,7 +1,7 @@
 // The filters, groups and edits of a review. Every edit returns a new `Review`.
 import type { MoneyEntryKind } from './duplicates';
-import { groupByKey } from './groupByKey';
 import { isFlagged, type Review, type ReviewRow } from './reviewRows';
+import { groupByKey } from '../../groupByKey';
 
 export function needsCategory(row: ReviewRow): boolean {
   return row.isSelected && row.entryKind === 'expense' && row.categoryId === null;

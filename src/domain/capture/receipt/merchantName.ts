@@ -1,4 +1,5 @@
 import { findMerchant } from '../merchants';
+import { convertToTitleCase } from '../titleCase';
 import { listAmounts } from './amounts';
 import type { Row } from './rows';
 import { computeMedian, extractLetters } from './textLine';
@@ -133,19 +134,12 @@ function findMentionedName(rows: readonly Row[]): string | null {
   return names.find(isPossibleName) ?? null;
 }
 
-/** Capitalizes a name printed in one case. A word without a vowel, such as "BBQ", is an abbreviation. */
-function capitalizeName(name: string): string {
-  if (name !== name.toUpperCase() && name !== name.toLowerCase()) return name;
-  return name.replace(/[A-Za-zÀ-ÿ']+/g, (word) =>
-    /[aeiouy]/i.test(word) ? word[0]!.toUpperCase() + word.slice(1).toLowerCase() : word,
-  );
-}
-
 /** A well-known name inside a longer one, as in "Shell Beach Cafe", may be another business. */
 function formatName(name: string): string {
   const knownName = findMerchant(name)?.name;
   const isSameName = knownName && extractLetters(knownName) === extractLetters(name);
-  return isSameName ? knownName : capitalizeName(name);
+  if (isSameName) return knownName;
+  return convertToTitleCase(name === name.toLowerCase() ? name.toUpperCase() : name);
 }
 
 export function findMerchantName(rows: readonly Row[]): string | null {

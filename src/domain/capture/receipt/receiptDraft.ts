@@ -2,12 +2,11 @@ import type { ParsedReceipt } from './parseReceipt';
 import { countDaysBetween, type IsoDate } from '../../dates';
 import type { Books } from '../../ledger/books';
 import { createExpensePayload, listPendingDrafts, type NewDraft } from '../../ledger/drafts';
+import { DUPLICATE_WINDOW_DAYS } from '../../ledger/limits';
 import { indexLatestExpenseByPayee } from '../../ledger/recents';
 import type { ExpensePayload } from '../../ledger/records';
 import { normalizeName } from '../../text';
 import { createCategorizer } from '../categorizer';
-
-const DUPLICATE_WINDOW_DAYS = 2;
 
 /** The purchase may have been scanned before, or imported from a bank file. */
 function hasPossibleDuplicate(books: Books, { amountCents, date }: ExpensePayload): boolean {

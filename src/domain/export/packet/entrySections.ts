@@ -1,6 +1,12 @@
 import { createNumericColumn, createTextColumn, type PacketSource, type Row, type Section } from './document';
-import { getMonthIndex, type IsoDate } from '../../dates';
-import { formatCount, formatInteger, formatMiles, formatMoney, joinDetails, MONTH_NAMES } from '../../format';
+import {
+  formatCount,
+  formatInteger,
+  formatMiles,
+  formatMoney,
+  formatMonthDay,
+  joinDetails,
+} from '../../format';
 import { listEntriesInYear } from '../../ledger/books';
 import { getCategory } from '../../ledger/categories';
 import { computeExpenseDeduction } from '../../ledger/deductions';
@@ -10,11 +16,6 @@ import type { Expense, Trip } from '../../ledger/records';
 import type { CategoryTotal, MileageTotal } from '../../ledger/yearTotals';
 import { sumBy } from '../../money';
 import { EXPENSE_LINE_IDS, getLineNumber } from '../../tax/scheduleCLines';
-
-/** "Dec 30". On Hermes, `formatMonthDay` would take most of the time of a long log. */
-function formatLogDate(date: IsoDate): string {
-  return `${MONTH_NAMES[getMonthIndex(date)]!.slice(0, 3)} ${Number(date.slice(8))}`;
-}
 
 function sortOldestFirst<Item extends Expense | Trip>(entries: readonly Item[]): Item[] {
   return [...entries].sort((left, right) => compareNewestFirst(right, left));
@@ -43,7 +44,7 @@ function listRateRows(
     );
     return {
       cells: [
-        formatLogDate(trip.date),
+        formatMonthDay(trip.date),
         { text: formatRoute(trip), detail },
         trip.purpose.trim() || 'Not recorded',
         formatMiles(trip.miles),
@@ -130,7 +131,7 @@ function listExpenseRows({ books, yearEstimate }: PacketSource, categories: Cate
     const deduction = computeExpenseDeduction(expense, category, yearEstimate.profile);
     rowsByCategoryId.get(category.id)?.push({
       cells: [
-        formatLogDate(expense.date),
+        formatMonthDay(expense.date),
         category.name,
         { text: expense.payee, detail: expense.note },
         formatMoney(expense.amountCents),

@@ -1,6 +1,7 @@
 // Form 4562 and form FTB 3885A: the same computation under each jurisdiction's limits.
 import { computeDollarLimit, isDepreciable, planVintage, type AssetPlan } from './vintage';
 import { getYear } from '../../dates';
+import { groupByKey } from '../../groupByKey';
 import type { Asset } from '../../ledger/records';
 import { sumBy, type Cents } from '../../money';
 import type { Section179Limits } from '../rates/types';
@@ -41,16 +42,6 @@ const MAX_CARRYOVER_YEARS = 100;
 function compareOldestFirst(left: Asset, right: Asset): number {
   if (left.placedInService === right.placedInService) return left.id < right.id ? -1 : 1;
   return left.placedInService < right.placedInService ? -1 : 1;
-}
-
-function groupByServiceYear(assets: readonly Asset[]): Map<number, Asset[]> {
-  const vintages = new Map<number, Asset[]>();
-  for (const asset of assets) {
-    const year = getYear(asset.placedInService);
-    if (!vintages.has(year)) vintages.set(year, []);
-    vintages.get(year)?.push(asset);
-  }
-  return vintages;
 }
 
 function getRegularAmount({ schedule, serviceYear }: OpenSchedule, year: number): Cents {
@@ -109,7 +100,9 @@ function continuesAfter({ schedule, serviceYear, unusedElectionCents }: OpenSche
 
 /** Returns the whole schedule of every depreciable asset, oldest first. */
 export function computeSchedules(assets: Iterable<Asset>, rules: DepreciationRules): AssetSchedule[] {
-  const vintages = groupByServiceYear([...assets].filter(isDepreciable).sort(compareOldestFirst));
+  const vintages = groupByKey([...assets].filter(isDepreciable).sort(compareOldestFirst), (asset) =>
+    getYear(asset.placedInService),
+  );
   const lastServiceYear = Math.max(...vintages.keys());
   const schedules: AssetSchedule[] = [];
   let openSchedules: OpenSchedule[] = [];

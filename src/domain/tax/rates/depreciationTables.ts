@@ -76,6 +76,7 @@ export const BONUS_DEPRECIATION: Cited<readonly { placedInServiceFrom: IsoDate; 
     { placedInServiceFrom: '2025-01-01', percent: 40 },
     { placedInServiceFrom: '2024-01-01', percent: 60 },
     { placedInServiceFrom: '2023-01-01', percent: 80 },
+    { placedInServiceFrom: '2017-09-28', percent: 100 },
   ],
   source: {
     title: 'Bonus depreciation',
