@@ -142,10 +142,11 @@ export const SCENES: Scene[] = [
     },
   },
   {
+    // With no scenario and no emulators, the preview has no cloud.
     query: {},
     async run(user, capture) {
       await user.press('Get started');
-      await completeOnboarding(user);
+      for (const label of ['Continue', 'Continue', 'Continue', 'Not now']) await user.press(label);
       await openSync(user);
       await capture('device-only');
     },

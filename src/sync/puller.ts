@@ -108,7 +108,8 @@ export function createPuller(
       highestSequence: cursor,
       malformedSequences: new Map(),
       unsubscribe: cloud.subscribe(uid, collection, cursor, {
-        onDocuments: (documents, isSnapshotComplete) => storeSnapshot(subscription, documents, isSnapshotComplete),
+        onDocuments: (documents, isSnapshotComplete) =>
+          storeSnapshot(subscription, documents, isSnapshotComplete),
         onError: (error) => handleError(subscription, error),
       }),
     };

@@ -9,7 +9,9 @@ import { setUpEmulators } from './emulators';
 jest.mock('firebase/auth', () => {
   const path = jest.requireActual('node:path');
   const manifestPath = require.resolve('@firebase/auth/package.json');
-  return jest.requireActual(path.join(path.dirname(manifestPath), jest.requireActual(manifestPath)['react-native']));
+  return jest.requireActual(
+    path.join(path.dirname(manifestPath), jest.requireActual(manifestPath)['react-native']),
+  );
 });
 
 const mockSecureValues = new Map();

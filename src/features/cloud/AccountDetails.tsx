@@ -70,7 +70,6 @@ export function AccountDetails({ account }: { account: Account }): ReactElement 
         )}
       </Card>
       <ListCard>
-        <DetailRow label="Signed in as" value={account.email} />
         <DetailRow
           label="Not synced"
           value={unsyncedCount > 0 ? formatCount(unsyncedCount, 'change') : 'Nothing'}
@@ -84,6 +83,7 @@ export function AccountDetails({ account }: { account: Account }): ReactElement 
       {status.refusedKeys.length > 0 && <RefusedRecords keys={status.refusedKeys} />}
       <Section title="Account">
         <ListCard>
+          <ListRow icon="mail-outline" title="Signed in as" subtitle={account.email} />
           <ListRow
             icon="log-out-outline"
             tone="neutral"

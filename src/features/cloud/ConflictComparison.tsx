@@ -38,17 +38,57 @@ function DifferenceRow({ label, currentText, otherText }: FieldDifference): Reac
   );
 }
 
+function DifferenceTable({ differences }: { differences: readonly FieldDifference[] }): ReactElement {
+  const styles = useStyles();
+  const isStacked = useIsLargeText();
+  if (differences.length === 0) return <Caption>The two versions are now the same.</Caption>;
+  return (
+    <>
+      {!isStacked && (
+        <View aria-hidden style={[styles.columns, styles.header]}>
+          <Text variant="captionStrong" style={styles.column}>
+            {CURRENT_LABEL}
+          </Text>
+          <Text variant="captionStrong" color="primary" style={styles.column}>
+            {OTHER_LABEL}
+          </Text>
+        </View>
+      )}
+      {differences.map((difference, index) => (
+        <DifferenceRow key={index} {...difference} />
+      ))}
+    </>
+  );
+}
+
+function DeletedRecordTable({ differences }: { differences: readonly FieldDifference[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <Text variant="captionStrong" style={styles.header}>
+        Now deleted. The other version restores:
+      </Text>
+      {differences.map(({ label, otherText }, index) => (
+        <Caption key={index}>
+          {label}:{' '}
+          <Text variant="captionStrong" color="primary">
+            {otherText}
+          </Text>
+        </Caption>
+      ))}
+    </>
+  );
+}
+
 /** The two versions of a conflict. `DraftCard` adds the card and its buttons. */
 export function ConflictComparison({ draft }: { draft: ConflictDraft }): ReactElement {
   const styles = useStyles();
   const books = useBooks();
-  const isStacked = useIsLargeText();
   const { collection, record: otherRecord } = draft.payload;
   const currentRecord = books[collection].get(otherRecord.id);
   const { label, icon, tone } = COLLECTION_STYLES[collection];
-  const differences = listFieldDifferences(books, currentRecord, otherRecord).map((difference) =>
-    currentRecord ? difference : { ...difference, currentText: 'Deleted' },
-  );
+  const title = getRecordTitle(books, collection, currentRecord ?? otherRecord);
+  const Table = currentRecord ? DifferenceTable : DeletedRecordTable;
   return (
     <>
       <View style={styles.origin}>
@@ -57,28 +97,9 @@ export function ConflictComparison({ draft }: { draft: ConflictDraft }): ReactEl
           {currentRecord ? 'Changed in two places' : 'Deleted in one place, changed in another'}
         </Caption>
       </View>
-      <RowContent
-        icon={icon}
-        tone={tone}
-        title={getRecordTitle(books, collection, currentRecord ?? otherRecord)}
-        subtitle={label}
-        isSingleLine
-      />
+      <RowContent icon={icon} tone={tone} title={title} subtitle={label} isSingleLine />
       <View style={styles.table}>
-        {differences.length === 0 && <Caption>The two versions are now the same.</Caption>}
-        {differences.length > 0 && !isStacked && (
-          <View aria-hidden style={[styles.columns, styles.header]}>
-            <Text variant="captionStrong" style={styles.column}>
-              {CURRENT_LABEL}
-            </Text>
-            <Text variant="captionStrong" color="primary" style={styles.column}>
-              {OTHER_LABEL}
-            </Text>
-          </View>
-        )}
-        {differences.map((difference, index) => (
-          <DifferenceRow key={index} {...difference} />
-        ))}
+        <Table differences={listFieldDifferences(books, currentRecord, otherRecord)} />
       </View>
     </>
   );
@@ -94,5 +115,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   header: { paddingBottom: SPACING.sm, borderBottomWidth: 1, borderBottomColor: colors.border },
   columns: { flexDirection: 'row', gap: SPACING.md },
-  column: { flex: 1 },
+  column: { flex: 1, minWidth: 0 },
 }));

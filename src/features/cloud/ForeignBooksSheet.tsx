@@ -32,10 +32,10 @@ export function ForeignBooksSheet({ email, onChoose, onClose }: ForeignBooksShee
     );
   }
   return (
-    <BottomSheet title="This phone already has books" onClose={onClose}>
+    <BottomSheet title="Add this phone’s books?" onClose={onClose}>
       <Text color="textSecondary">
-        They were synced under an earlier sign-in, which may be someone else’s. Should they be added to{' '}
-        {email}?
+        The books on this phone were synced under an earlier sign-in, which may be someone else’s. Should they
+        be added to {email}?
       </Text>
       <Button label="Add them to this account" onPress={() => onChoose('merge')} />
       <Button
@@ -43,7 +43,6 @@ export function ForeignBooksSheet({ email, onChoose, onClose }: ForeignBooksShee
         variant="destructive"
         onPress={() => setIsConfirmingRemoval(true)}
       />
-      <Button label="Cancel" variant="secondary" onPress={onClose} />
     </BottomSheet>
   );
 }

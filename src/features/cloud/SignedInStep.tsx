@@ -28,7 +28,7 @@ function FirstSyncState(): ReactElement {
         icon="cloud-outline"
         title="No books here yet"
         message={`Nothing has been synced to ${account?.email}. Set up new books, and they’ll sync from now on.`}
-        action={{ label: 'Set up my books', onPress: navigation.goBack }}
+        action={{ label: 'Set up my books', onPress: () => navigation.popToTop() }}
         secondaryAction={{ label: 'Sign out', onPress: () => runWrite(signOut) }}
       />
     );

@@ -1,6 +1,14 @@
 import { fireEvent } from '@testing-library/react-native';
 
-import { getRowText, openTab, press, renderApp, screen, typeInto, advanceTime } from '../../../test/renderApp';
+import {
+  getRowText,
+  openTab,
+  press,
+  renderApp,
+  screen,
+  typeInto,
+  advanceTime,
+} from '../../../test/renderApp';
 
 test('acceptance check 11: an expense added offline is saved locally and shows as synced after reconnecting', async () => {
   const app = await renderApp({ preferences: { selectedYear: 2027 } });

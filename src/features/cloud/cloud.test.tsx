@@ -6,7 +6,15 @@ import { createDeviceBilling } from '@/services/device/billing';
 import { FAKE_SIGN_IN_CODE } from '../../../dev/fakeCloudBackend';
 import { buildExpense, buildExpenseDraft } from '../../../dev/sampleBooks/builders';
 import { PAID_ENTITLEMENT } from '../../../dev/sampleBooks/sample';
-import { advanceTime, getRowText, openTab, press, renderApp, screen, typeInto } from '../../../test/renderApp';
+import {
+  advanceTime,
+  getRowText,
+  openTab,
+  press,
+  renderApp,
+  screen,
+  typeInto,
+} from '../../../test/renderApp';
 
 const EMAIL = 'maya@example.com';
 const EXPENSE = buildExpense({ id: 'lens' });
@@ -20,7 +28,13 @@ function storeSession(services) {
 /** Stores `record` as another phone's edit in 2099. */
 function writeToCloud(services, collection, record) {
   const account = getCloudAccount(services);
-  const version = { data: record, deleted: false, updatedAt: Date.UTC(2099, 0), changeIds: ['other'], sequence: account.headSequence + 1 };
+  const version = {
+    data: record,
+    deleted: false,
+    updatedAt: Date.UTC(2099, 0),
+    changeIds: ['other'],
+    sequence: account.headSequence + 1,
+  };
   account.write([{ collection, id: record.id, version }]);
 }
 
@@ -153,7 +167,11 @@ describe('sign-in', () => {
 
 describe('signed in', () => {
   test('sign-out shows what is unsynced, and removing the books returns to the welcome screen', async () => {
-    const app = await renderApp({ records: { expenses: [EXPENSE] }, results: { connectivity: 'offline' }, prepare: storeSession });
+    const app = await renderApp({
+      records: { expenses: [EXPENSE] },
+      results: { connectivity: 'offline' },
+      prepare: storeSession,
+    });
     await openSync();
 
     await press('Sign out');
@@ -245,7 +263,9 @@ describe('suggestions', () => {
       storeSession(services);
       jest.spyOn(services.cloud, 'suggestCategory');
     });
-    expect(app.services.cloud.suggestCategory.mock.calls).toEqual([['user-1', { description: 'Adobe', amountCents: 6999 }]]);
+    expect(app.services.cloud.suggestCategory.mock.calls).toEqual([
+      ['user-1', { description: 'Adobe', amountCents: 6999 }],
+    ]);
     expect(screen.getByRole('button', { name: 'Software', selected: true })).toBeOnTheScreen();
 
     await press('Use Education and dues');

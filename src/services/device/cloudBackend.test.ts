@@ -12,7 +12,10 @@ jest.mock('firebase/functions', () => ({}));
 jest.mock('expo-secure-store', () => ({ getItemAsync: jest.fn(async () => null) }));
 
 function createCloud(apiKey = 'key', projectId = 'project') {
-  Object.assign(process.env, { EXPO_PUBLIC_FIREBASE_API_KEY: apiKey, EXPO_PUBLIC_FIREBASE_PROJECT_ID: projectId });
+  Object.assign(process.env, {
+    EXPO_PUBLIC_FIREBASE_API_KEY: apiKey,
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: projectId,
+  });
   return createDeviceCloudBackend();
 }
 
@@ -31,7 +34,9 @@ test('signed out, a launch reads the free plan and never initializes Firebase', 
 });
 
 test.each(['purchase', 'restore'])('signed out, %s is unavailable', async (method) => {
-  await expect(createDeviceBilling(createCloud())[method]('yearly')).rejects.toMatchObject({ code: 'unavailable' });
+  await expect(createDeviceBilling(createCloud())[method]('yearly')).rejects.toMatchObject({
+    code: 'unavailable',
+  });
 });
 
 test('unreadable secure storage is a failure and not the free plan, so the last known plan stays', async () => {
