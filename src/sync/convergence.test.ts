@@ -1,12 +1,11 @@
 import * as fc from 'fast-check';
 
 import { createFakeCloudServer } from '../../dev/fakeCloudServer';
-import { createSignedInPhone } from '../../test/cloud/fakeCloud';
+import { createSignedInPhone, wait } from '../../test/cloud/fakeCloud';
 import { createScheduleArbitrary, runSchedule } from '../../test/cloud/schedules';
 
 test('200 schedules on three phones converge with no edit lost and no duplicate entry', async () => {
   jest.useFakeTimers();
-  const wait = (milliseconds) => jest.advanceTimersByTimeAsync(milliseconds);
   let conflictCount = 0;
 
   await fc.assert(

@@ -2,13 +2,12 @@ import { saveRecord } from '@/store/commands/records';
 
 import { SYNC_STATE_KEY } from './syncState';
 import { createFakeCloudServer } from '../../dev/fakeCloudServer';
-import { createFakePhone, createGrant, createSignedInPhone, EMAIL } from '../../test/cloud/fakeCloud';
+import { createFakePhone, createGrant, createSignedInPhone, EMAIL, wait } from '../../test/cloud/fakeCloud';
 
 const ACME = { id: 'acme', name: 'Acme' };
 const BIRCH = { id: 'birch', name: 'Birch' };
 const OTHER_EMAIL = 'sam@example.com';
 
-const wait = () => jest.advanceTimersByTimeAsync(100);
 const listCloudPaths = (email) => [...server.ensureAccount(email).records.keys()].sort();
 
 let server;

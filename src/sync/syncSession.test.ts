@@ -1,18 +1,19 @@
 import { putRecord } from '@/domain/ledger/changes';
-import { createProfile } from '@/domain/ledger/profile';
-import { confirmDrafts } from '@/store/commands/drafts';
 import { removeRecord, saveRecord } from '@/store/commands/records';
 
 import { SYNC_STATE_KEY } from './syncState';
 import { createFakeCloudServer } from '../../dev/fakeCloudServer';
 import { buildExpense } from '../../dev/sampleBooks/builders';
-import { createSignedInPhone, EMAIL } from '../../test/cloud/fakeCloud';
+import {
+  createSignedInPhone,
+  createSyncedPair,
+  EMAIL,
+  EXPENSE,
+  reconnectInOrder,
+  saveExpense,
+  wait,
+} from '../../test/cloud/fakeCloud';
 
-const EXPENSE = buildExpense({ id: 'lens', amountCents: 100 });
-
-const wait = (milliseconds = 100) => jest.advanceTimersByTimeAsync(milliseconds);
-const saveExpense = (phone, values) =>
-  phone.store.commit(() => [putRecord('expenses', { ...EXPENSE, ...values })]);
 const countPushes = (phone) => phone.cloud.requests.filter((name) => name === 'runTransaction').length;
 const buildExpenses = (count) =>
   Array.from({ length: count }, (_, index) => buildExpense({ id: `e${index}` }));
@@ -28,37 +29,9 @@ beforeEach(() => {
 
 afterEach(() => jest.clearAllTimers());
 
-async function createSyncedPair() {
-  return [
-    await createSignedInPhone(server, { records: { expenses: [EXPENSE] } }),
-    await createSignedInPhone(server),
-  ];
-}
-
-/** Edits the expense on two offline phones, `later` a day after `earlier`. */
-async function createConflict() {
-  const [earlier, later] = await createSyncedPair();
-  later.clock.setLocalTime('2027-01-12');
-  for (const [phone, amountCents] of [
-    [earlier, 200],
-    [later, 300],
-  ]) {
-    phone.setOnline(false);
-    await saveExpense(phone, { amountCents });
-  }
-  return { earlier, later };
-}
-
-async function reconnectInOrder(phones) {
-  for (const phone of phones) {
-    phone.setOnline(true);
-    await wait(2000);
-  }
-}
-
 describe('push and pull', () => {
   test('an edit and a delete reach the other phone', async () => {
-    const [first, second] = await createSyncedPair();
+    const [first, second] = await createSyncedPair(server);
 
     await saveExpense(second, { amountCents: 250 });
     await wait();
@@ -94,7 +67,7 @@ describe('push and pull', () => {
   });
 
   test('a relaunch with no changes downloads no record and pushes nothing', async () => {
-    const [, phone] = await createSyncedPair();
+    const [, phone] = await createSyncedPair(server);
     phone.network.downloadCount = 0;
 
     await phone.restart();
@@ -111,7 +84,7 @@ describe('push and pull', () => {
     ['missing', (values) => values.delete(SYNC_STATE_KEY)],
     ['damaged', (values) => values.set(SYNC_STATE_KEY, '{"vers')],
   ])('a %s sync state pulls everything again', async (_name, changeState) => {
-    const [, phone] = await createSyncedPair();
+    const [, phone] = await createSyncedPair(server);
     const { values } = phone.storage;
 
     await phone.restart(() => {
@@ -136,69 +109,6 @@ describe('push and pull', () => {
   });
 });
 
-describe('conflicts', () => {
-  test.each([
-    ['earlier', 'later'],
-    ['later', 'earlier'],
-  ])(
-    'the later edit wins and the other becomes one draft when the %s phone pushes first',
-    async (...order) => {
-      const phones = await createConflict();
-
-      await reconnectInOrder(order.map((name) => phones[name]));
-
-      for (const phone of Object.values(phones)) {
-        expect(phone.listRecords('expenses')).toMatchObject([{ amountCents: 300 }]);
-        expect(phone.listConflicts()).toMatchObject([{ payload: { record: { amountCents: 200 } } }]);
-      }
-    },
-  );
-
-  test('a lost acknowledgement does not create a second draft', async () => {
-    const { earlier, later } = await createConflict();
-    earlier.network.losesNextAcknowledgement = true;
-
-    await reconnectInOrder([later, earlier]);
-
-    expect([earlier.listRecords('drafts').length, earlier.isSynced()]).toEqual([1, true]);
-  });
-
-  test('confirming the draft replaces the record on both phones and uses no quota', async () => {
-    const { earlier, later } = await createConflict();
-    await reconnectInOrder([earlier, later]);
-
-    await confirmDrafts(earlier.store, [earlier.listConflicts()[0].id]);
-    await wait();
-
-    expect(later.listRecords('expenses')).toEqual([{ ...EXPENSE, amountCents: 200 }]);
-    expect([later.listConflicts(), later.listRecords('counters')]).toEqual([[], []]);
-  });
-
-  test('a record dated 2099 can still be edited from a phone with the right clock', async () => {
-    const [wrong, right] = await createSyncedPair();
-    wrong.clock.setLocalTime('2099-01-01');
-    await saveExpense(wrong, { amountCents: 200 });
-    await wait();
-
-    await saveExpense(right, { amountCents: 300 });
-    await wait();
-
-    expect([wrong.listRecords('expenses')[0].amountCents, wrong.listConflicts()]).toEqual([300, []]);
-  });
-
-  test('onboarding’s profile loses to the account’s, with no draft', async () => {
-    const profile = createProfile(2026, { filingStatus: 'head_of_household' });
-    const phone = await createSignedInPhone(server);
-    phone.setOnline(false);
-    await createSignedInPhone(server, { records: { profile: [profile] } });
-    await phone.store.commit(() => [{ ...putRecord('profile', createProfile(2026)), isDefault: true }]);
-
-    await reconnectInOrder([phone]);
-
-    expect([phone.listRecords('profile'), phone.listConflicts()]).toEqual([[profile], []]);
-  });
-});
-
 describe('failures', () => {
   test('an unreachable cloud is retried after 1, 2 and 4 seconds, and an edit does not cut the wait short', async () => {
     const phone = await createSignedInPhone(server);
@@ -216,7 +126,7 @@ describe('failures', () => {
   });
 
   test('a failed subscription recovers without the user', async () => {
-    const [first, second] = await createSyncedPair();
+    const [first, second] = await createSyncedPair(server);
     second.cloudResult = 'unreachable';
     await second.restart();
     await saveExpense(first, { amountCents: 200 });
@@ -297,7 +207,7 @@ describe('failures', () => {
     beforeEach(() => account.write([{ collection: 'expenses', id: 'future', version }]));
 
     test('the others are pulled, and it is reported again after a relaunch', async () => {
-      const [, phone] = await createSyncedPair();
+      const [, phone] = await createSyncedPair(server);
 
       await phone.restart();
       await wait();
@@ -313,7 +223,7 @@ describe('failures', () => {
   });
 
   test('a pulled record that storage refused is pulled again', async () => {
-    const [first, second] = await createSyncedPair();
+    const [first, second] = await createSyncedPair(server);
     second.storage.remainingWriteCount = 0;
     await saveRecord(first.store, 'clients', { id: 'acme', name: 'Acme' });
     await wait();

@@ -24,7 +24,7 @@ test('acceptance check 11: an expense added offline is saved locally and shows a
   app.results.connectivity = 'offline';
 
   await openTab('Dashboard');
-  await press('Add expense');
+  await press('Expense');
   await typeInto('Amount', '12.50');
   await typeInto('Payee', 'Staples');
   await press('Supplies');
