@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { RowContent } from '@/components/ListRow';
@@ -16,13 +16,21 @@ import { COLLECTION_STYLES, getRecordTitle } from './describeRecord';
 const CURRENT_LABEL = 'Current';
 const OTHER_LABEL = 'Other version';
 
+/** Below this width, a column cannot hold the largest amount on one line. */
+const MIN_COLUMNS_WIDTH = 360;
+
+function useIsStacked(): boolean {
+  const isNarrow = useWindowDimensions().width < MIN_COLUMNS_WIDTH;
+  return useIsLargeText() || isNarrow;
+}
+
 function DifferenceRow({ label, currentText, otherText }: FieldDifference): ReactElement {
   const styles = useStyles();
   const [labelledCurrent, labelledOther] = [
     `${CURRENT_LABEL}: ${currentText}`,
     `${OTHER_LABEL}: ${otherText}`,
   ];
-  const isStacked = useIsLargeText();
+  const isStacked = useIsStacked();
   return (
     <View accessible aria-label={`${label}. ${labelledCurrent}. ${labelledOther}`}>
       <Caption>{label}</Caption>
@@ -40,7 +48,7 @@ function DifferenceRow({ label, currentText, otherText }: FieldDifference): Reac
 
 function DifferenceTable({ differences }: { differences: readonly FieldDifference[] }): ReactElement {
   const styles = useStyles();
-  const isStacked = useIsLargeText();
+  const isStacked = useIsStacked();
   if (differences.length === 0) return <Caption>The two versions are now the same.</Caption>;
   return (
     <>
