@@ -22,10 +22,6 @@ async function openBackupScreen(user: User): Promise<void> {
   await user.press(/^Backup and restore/);
 }
 
-function waitForText(user: User, text: string): Promise<void> {
-  return user.page.getByText(text, { exact: true }).last().waitFor();
-}
-
 export const SCENES: Scene[] = [
   {
     query: { scenario: 'photographer' },
@@ -34,12 +30,12 @@ export const SCENES: Scene[] = [
       await capture('none-yet');
       await user.setResult('fileSharing', 'failed');
       await user.press('Back up now');
-      await waitForText(user, 'The backup wasn’t made');
+      await user.waitForText('The backup wasn’t made');
       await capture('failed');
       await user.setResult('fileSharing', 'slow');
       await user.press('Back up now');
       await capture('progress');
-      await waitForText(user, 'Backup made');
+      await user.waitForText('Backup made');
       await capture('made');
       await user.press(/^Erase this phone’s data/);
       await capture('erase');
@@ -60,7 +56,7 @@ export const SCENES: Scene[] = [
         buttonLabel = 'Choose another file';
       }
       await user.chooseFile(buttonLabel, BACKUP_FILE);
-      await waitForText(user, 'Changes on this phone');
+      await user.waitForText('Changes on this phone');
       await capture('review-conflict');
       await user.setResult('mediaStore', 'failed');
       await user.press('Restore');
@@ -68,7 +64,7 @@ export const SCENES: Scene[] = [
       await user.setResult('mediaStore', 'slow');
       await user.press('Try again');
       await capture('restoring');
-      await waitForText(user, 'Backup restored');
+      await user.waitForText('Backup restored');
       await capture('restored');
     },
   },
@@ -78,7 +74,7 @@ export const SCENES: Scene[] = [
       await user.press('I already have books in Milepenny');
       await user.page.getByText('Restore a backup').click();
       await user.chooseFile('Choose a file', BACKUP_FILE);
-      await waitForText(user, 'Changes on this phone');
+      await user.waitForText('Changes on this phone');
       await capture('review-new-phone');
       await user.press('Restore');
       await user.press('Go to Dashboard');

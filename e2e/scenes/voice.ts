@@ -10,15 +10,11 @@ async function configureRecognizer(
   );
 }
 
-async function waitForText(user: User, text: string | RegExp): Promise<void> {
-  await user.page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
-}
-
 /** Opens the voice screen, and resolves when the level meter has filled. */
 async function sayPhrase(user: User, phrase: string): Promise<void> {
   await configureRecognizer(user, { phrase });
   await user.press('Voice');
-  await waitForText(user, phrase || /^Listening/);
+  await user.waitForText(phrase || /^Listening/);
   await user.page.waitForTimeout(1500);
 }
 
@@ -71,7 +67,7 @@ export const SCENES: Scene[] = [
       ] as const) {
         await user.setResult('speech', result);
         await user.press('Voice');
-        await waitForText(user, title);
+        await user.waitForText(title);
         await capture(name);
         await user.press('Close');
       }

@@ -14,6 +14,9 @@ export interface User {
   /** Presses the button `name` and answers the file dialog that it opens. */
   chooseFile(name: string | RegExp, file: { name: string; content: string | Uint8Array }): Promise<void>;
   scrollTo(text: string | RegExp): Promise<void>;
+  waitForText(text: string | RegExp): Promise<void>;
+  /** Returns the text of the button or row `name`, on one line. */
+  readRow(name: string | RegExp): Promise<string>;
   setResult(standInName: StandInName, result: string): Promise<void>;
 }
 
@@ -46,6 +49,11 @@ export function createUser(page: Page): User {
         .filter({ visible: true })
         .last()
         .evaluate((element) => element.scrollIntoView({ block: 'start' })),
+    waitForText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor(),
+    readRow: async (name) =>
+      (await page.getByRole('button', { name, exact: true }).first().innerText())
+        .replace(/[\s\uE000-\uF8FF]+/g, ' ')
+        .trim(),
     async setResult(standInName, result) {
       await page.evaluate(`milepenny.results[${JSON.stringify(standInName)}] = ${JSON.stringify(result)}`);
     },
