@@ -55,3 +55,7 @@ test('the table refers only to built-in categories and listed names', () => {
   expect(Object.keys(merchantData.aliases).filter((name) => !NAMES.includes(name))).toEqual([]);
   expect(merchantData.ambiguousNames.filter((name) => !spellings.includes(name))).toEqual([]);
 });
+
+test('an apostrophe printed as a space still matches', () => {
+  expect(findMerchant('TRADER JOE S #412').name).toBe("Trader Joe's");
+});

@@ -44,7 +44,9 @@ function listIndexEntries(merchant: Merchant): { words: string[]; value: Merchan
   const { name } = merchant;
   return [name, ...(ALIASES[name] ?? [])].flatMap((spelling) => {
     const value = { merchant, isAmbiguous: AMBIGUOUS_NAMES.has(spelling) };
-    return listSpellings(spelling).map((words) => ({ words, value }));
+    // Card networks print an apostrophe as a space: "MCDONALD S".
+    const variants = new Set([spelling, spelling.replace(/'/g, ' ')]);
+    return [...variants].flatMap(listSpellings).map((words) => ({ words, value }));
   });
 }
 

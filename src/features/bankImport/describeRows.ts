@@ -61,6 +61,11 @@ const EXCLUSIONS: Record<ExclusionReason, { status: RowStatus; explanation: stri
     status: { label: 'Interest', icon: 'trending-up-outline' },
     explanation: 'Bank interest is taxable, but it isn’t business income. It goes on your return separately.',
   },
+  paycheck: {
+    status: { label: 'Paycheck', icon: 'briefcase-outline' },
+    explanation:
+      'W-2 pay isn’t business income: enter it under Other income and deductions. Include this only if you were paid as a contractor.',
+  },
   previouslyExcluded: {
     status: { label: 'Left out before', icon: 'remove-circle-outline' },
     explanation: 'You left this out when you imported this file before.',

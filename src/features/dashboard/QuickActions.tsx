@@ -33,7 +33,7 @@ export function QuickActions(): ReactElement {
             style={[styles.action, isPrimary && styles.primary, isLargeText && styles.wrappedAction]}
           >
             <Icon name={icon} size={23} color={isPrimary ? 'onFill' : 'primary'} />
-            <Text variant="label" color={isPrimary ? 'onFill' : 'text'}>
+            <Text variant="label" color={isPrimary ? 'onFill' : 'text'} style={styles.label}>
               {label}
             </Text>
           </Touchable>
@@ -47,9 +47,7 @@ const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', gap: 6 },
   wrappedRow: { flexWrap: 'wrap' },
   action: {
-    flexGrow: 1,
-    minWidth: '16%',
-    paddingHorizontal: SPACING.xs,
+    flex: 1,
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.md,
@@ -58,6 +56,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  label: { fontSize: 11.5, letterSpacing: -0.2 },
   wrappedAction: { flexBasis: '40%' },
   primary: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
 }));

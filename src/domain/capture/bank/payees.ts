@@ -5,7 +5,8 @@ import { convertToTitleCase } from '../titleCase';
 /** Replaces a number or reference code in masked text. */
 const MASK = '#';
 
-const REFERENCE_CODE = /\d[A-Za-z]*\d[\w/-]+|[*#][A-Z]{1,4}\d\w+/g;
+// A word followed only by digits, as in "*ADS5521907", keeps the word.
+const REFERENCE_CODE = /\d[A-Za-z]*\d[\w/-]+|[*#](?![A-Z]{3,4}\d+\b)[A-Z]{1,4}\d\w+/g;
 
 const ACH_ORIGINATOR = /^ORIG CO NAME: ?(.+?) *(?:ORIG ID|CO ENTRY|$)|^(.+?) +DES:/i;
 

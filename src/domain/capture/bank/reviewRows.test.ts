@@ -192,3 +192,12 @@ describe('edits', () => {
     expect(rows.map((row) => row.categoryId === 'advertising')).toEqual([false, true, true, true, false]);
   });
 });
+
+test('a paycheck starts unchecked, so that wages are not taxed again as business income', () => {
+  const lines = [
+    '2026-03-13,COSTCO WHOLESALE PAYROLL PPD ID: 9111,1204.55',
+    '2026-03-16,DOORDASH INC,412.10',
+    STAPLES_LINE,
+  ];
+  expect(reviewLines(lines).rows.map((row) => row.exclusionReason)).toEqual(['paycheck', null, null]);
+});

@@ -17,7 +17,7 @@ import { sumBy, type Cents } from '../../money';
 import { createCategorizer } from '../categorizer';
 
 /** A reason to start unchecked, other than a duplicate or a transfer. */
-export type ExclusionReason = 'pending' | 'interest' | 'previouslyExcluded';
+export type ExclusionReason = 'pending' | 'interest' | 'paycheck' | 'previouslyExcluded';
 
 export interface ReviewRow extends MatchableRow {
   /** The row's position in `Review.rows`. */
@@ -41,6 +41,8 @@ type ReviewBooks = KnownBooks & Pick<Books, 'keywordRules'>;
 const INTEREST_CREDIT =
   /^(?:\w+ ){0,2}(?:interest|dividends?)(?: (?:paid|earned|payment|credit|deposit)\b|$| ·)/i;
 
+const PAYCHECK = /\b(?:payroll|payrll|paycheck|salary)\b/i;
+
 function getEntryKind({ kind, amountCents }: BankRow): MoneyEntryKind | null {
   if (kind === 'transfer') return null;
   if (kind === 'refund') return amountCents > 0 ? 'expense' : 'income';
@@ -51,7 +53,9 @@ function getExclusionReason({ isPending, kind, maskedText }: BankRow): Exclusion
   if (kind === 'transfer') return null;
   // A pending amount can still change, and would then not match its posted row in a later file.
   if (isPending) return 'pending';
-  return kind === 'income' && INTEREST_CREDIT.test(maskedText) ? 'interest' : null;
+  if (kind !== 'income') return null;
+  if (INTEREST_CREDIT.test(maskedText)) return 'interest';
+  return PAYCHECK.test(maskedText) ? 'paycheck' : null;
 }
 
 function createRowCategorizer(books: ReviewBooks): (row: BankRow) => string | null {
