@@ -1,6 +1,6 @@
 import { saveRecord } from '@/store/commands/records';
+import { SYNC_KEY } from '@/store/persistence/layout';
 
-import { SYNC_STATE_KEY } from './syncState';
 import { createFakeCloudServer } from '../../dev/fakeCloudServer';
 import { createFakePhone, createGrant, createSignedInPhone, EMAIL, wait } from '../../test/cloud/fakeCloud';
 
@@ -34,7 +34,7 @@ test('a phone that never signed in makes no request', async () => {
   await phone.controller.signOut();
   await wait();
 
-  expect([phone.cloud.requests, phone.storage.values.has(SYNC_STATE_KEY)]).toEqual([[], false]);
+  expect([phone.cloud.requests, phone.storage.values.has(SYNC_KEY)]).toEqual([[], false]);
 });
 
 test('the first sign-in merges the phone’s books with the account’s', async () => {
@@ -75,7 +75,7 @@ test('a push that completes after sign-out writes nothing to erased storage', as
 describe('signing in to another account', () => {
   test.each([
     ['with its sync state', () => undefined],
-    ['without its sync state', (values) => values.delete(SYNC_STATE_KEY)],
+    ['without its sync state', (values) => values.delete(SYNC_KEY)],
   ])('needs a choice on a phone %s, and uploads nothing meanwhile', async (_name, changeStorage) => {
     const phone = await createSignedOutPhone();
     await saveRecord(phone.store, 'clients', BIRCH);
@@ -123,7 +123,7 @@ describe('signing in to another account', () => {
 
   test('a sign-in that storage interrupts leaves the phone signed out', async () => {
     const phone = await createSignedOutPhone();
-    phone.storage.values.delete(SYNC_STATE_KEY);
+    phone.storage.values.delete(SYNC_KEY);
     phone.storage.remainingWriteCount = 1;
 
     await expect(phone.controller.signIn(createGrant(server, OTHER_EMAIL), 'replace')).rejects.toThrow(

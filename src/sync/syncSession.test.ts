@@ -1,7 +1,7 @@
 import { putRecord } from '@/domain/ledger/changes';
 import { removeRecord, saveRecord } from '@/store/commands/records';
+import { SYNC_KEY } from '@/store/persistence/layout';
 
-import { SYNC_STATE_KEY } from './syncState';
 import { createFakeCloudServer } from '../../dev/fakeCloudServer';
 import { buildExpense } from '../../dev/sampleBooks/builders';
 import {
@@ -81,8 +81,8 @@ describe('push and pull', () => {
   });
 
   test.each([
-    ['missing', (values) => values.delete(SYNC_STATE_KEY)],
-    ['damaged', (values) => values.set(SYNC_STATE_KEY, '{"vers')],
+    ['missing', (values) => values.delete(SYNC_KEY)],
+    ['damaged', (values) => values.set(SYNC_KEY, '{"vers')],
   ])('a %s sync state pulls everything again', async (_name, changeState) => {
     const [, phone] = await createSyncedPair(server);
     const { values } = phone.storage;

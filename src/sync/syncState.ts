@@ -1,9 +1,7 @@
 import type { Timestamp } from '@/domain/dates';
 import type { CollectionName } from '@/domain/ledger/records';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
-import { KEY_PREFIX, parseValue, serializeValue } from '@/store/persistence/layout';
-
-export const SYNC_STATE_KEY = `${KEY_PREFIX}sync`;
+import { parseValue, serializeValue, SYNC_KEY } from '@/store/persistence/layout';
 
 export type Cursors = Partial<Record<CollectionName, number>>;
 
@@ -21,7 +19,7 @@ export function createSyncState(uid: string | null): SyncState {
 
 /** A damaged value counts as missing, which costs only a full pull. */
 export async function loadSyncState(storage: KeyValueStorage): Promise<SyncState | null> {
-  const [entry] = await storage.multiGet([SYNC_STATE_KEY]);
+  const [entry] = await storage.multiGet([SYNC_KEY]);
   try {
     return { ...createSyncState(null), ...parseValue(entry?.[1] ?? '') };
   } catch {
@@ -30,5 +28,5 @@ export async function loadSyncState(storage: KeyValueStorage): Promise<SyncState
 }
 
 export function saveSyncState(storage: KeyValueStorage, state: SyncState): Promise<void> {
-  return storage.setItem(SYNC_STATE_KEY, serializeValue(state));
+  return storage.setItem(SYNC_KEY, serializeValue(state));
 }
