@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 
 import type { Browser } from 'playwright-core';
 
+import { listControlFaults } from './support/audit';
 import { launchBrowser, openPreview, type PreviewOptions } from './support/preview';
 import type { Scene } from './support/scene';
 import { createUser } from './support/user';
@@ -52,6 +53,7 @@ async function runScene(
       await page.evaluate(SCALE_TEXT_SCRIPT);
       await page.waitForTimeout(SETTLE_MS);
     }
+    errors.push(...(await listControlFaults(page)).map((fault) => `${name}: ${fault}`));
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variantName, `${groupName}-${name}.png`) });
   }
 

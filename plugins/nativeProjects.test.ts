@@ -63,6 +63,10 @@ describe('the iOS project', () => {
     return group.props.exceptions.find(({ props }) => props.target === target).props.membershipExceptions;
   }
 
+  test('the app adopts the scene life cycle', () => {
+    expect(JSON.stringify(infoPlist.UIApplicationSceneManifest)).toContain('EXExpoAppSceneDelegate');
+  });
+
   test('the app embeds the widget extension', () => {
     const { files } = appTarget.getCopyBuildPhaseForTarget(widgetTarget).props;
     expect(files.map(({ props }) => props.fileRef.props.path)).toEqual(['MilepennyWidgets.appex']);

@@ -11,6 +11,7 @@ import type {
   Payer,
   Trip,
 } from '@/domain/ledger/records';
+import { createAsset } from '@/domain/tax/depreciation/assetForm';
 
 import { createIdGenerator } from '../fakeIds';
 
@@ -94,16 +95,9 @@ export function buildExpenseDraft(
 
 export function buildAsset(values: Partial<Asset> = {}): Asset {
   return {
-    id: createId(),
+    ...createAsset(createId(), DEFAULT_DATE),
     name: 'Laptop',
     costCents: 1_000_000,
-    placedInService: DEFAULT_DATE,
-    method: 'MACRS',
-    lifeYears: 5,
-    businessUsePct: 100,
-    s179Cents: 0,
-    retiredOn: null,
-    receiptId: null,
     ...values,
   };
 }

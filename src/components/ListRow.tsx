@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   stackedBody: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch', rowGap: SPACING.xs },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 92, gap: 1 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 92, minWidth: 0, gap: 1 },
   values: { alignItems: 'flex-end', marginLeft: 'auto', gap: 1, maxWidth: '100%' },
   stackedValues: { alignItems: 'flex-start' },
   detail: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatMoney, formatRoundedMoney, formatShortMoney } from './format';
 import { allocateCents, applyPercent, MAX_AMOUNT_CENTS, parseAmount, sumBy } from './money';

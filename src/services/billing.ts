@@ -1,5 +1,8 @@
 import type { Entitlement, PaidPlan } from '@/domain/ledger/plans';
 
+/** The React Query key of `getEntitlement`. */
+export const ENTITLEMENT_QUERY_KEY = ['entitlement'];
+
 export type BillingErrorCode = 'cancelled' | 'unavailable' | 'failed';
 
 export class BillingError extends Error {

@@ -15,6 +15,7 @@ import {
   type ShardWrite,
 } from './persistence/shardWrites';
 import type { Preferences } from './preferences';
+import { createTaskQueue } from './taskQueue';
 
 export interface AppState extends StoredData {
   today: IsoDate;
@@ -49,14 +50,7 @@ export function createAppStore(services: StoreServices, data: StoredData): AppSt
     ...data,
     today: toIsoDate(clock.getTime()),
   }));
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    // The caller receives the rejection through `result`; the queue continues.
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueue = createTaskQueue();
 
   async function storeEnvelopes(writes: readonly EnvelopeWrite[]): Promise<void> {
     const completedWrites: ShardWrite[] = [];

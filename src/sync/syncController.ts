@@ -2,10 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account, CloudBackend, SignInGrant } from '@/services/cloudBackend';
 import type { Connectivity } from '@/services/connectivity';
-import type { MediaStore } from '@/services/mediaStore';
 import type { AppStore } from '@/store/appStore';
+import { eraseLocalData, type FileServices } from '@/store/commands/eraseLocalData';
+import { createTaskQueue } from '@/store/taskQueue';
 
-import { eraseLocalData } from './eraseLocalData';
 import { hasRemoteVersions, planRemoteRemoval } from './remoteRecords';
 import { startSyncSession, type SyncSession, type SyncStatus } from './syncSession';
 import { createSyncState, loadSyncState, saveSyncState, type SyncState } from './syncState';
@@ -48,23 +48,17 @@ interface SyncControllerOptions {
   store: AppStore;
   cloud: CloudBackend;
   connectivity: Connectivity;
-  mediaStore: MediaStore;
+  files: FileServices;
   /** Called after a sign-in or a sign-out, but not when a stored session is resumed. */
   onAccountChange(): void;
 }
 
 export function createSyncController(options: SyncControllerOptions): SyncController {
-  const { store, cloud, connectivity, mediaStore, onAccountChange } = options;
+  const { store, cloud, connectivity, files, onAccountChange } = options;
   const { storage } = store.services;
   const { getState, getInitialState, setState, subscribe } = createStore(() => SIGNED_OUT_STATE);
   let session: SyncSession | null = null;
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(operation);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueue = createTaskQueue();
 
   function startSession(account: Account, initialState: SyncState): void {
     const { uid } = account;
@@ -112,7 +106,7 @@ export function createSyncController(options: SyncControllerOptions): SyncContro
     await runWithoutSession(async () => {
       await saveSyncState(storage, storedState);
       await cloud.signIn(grant);
-      if (areBooksForeign && choice === 'replace') await eraseLocalData(store, mediaStore);
+      if (areBooksForeign && choice === 'replace') await eraseLocalData(store, files);
       else if (areBooksForeign) await store.writeEnvelopes(({ shards }) => planRemoteRemoval(shards));
       await saveSyncState(storage, state);
     });

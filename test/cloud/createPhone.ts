@@ -6,6 +6,7 @@ import { countOutbox } from '@/sync/outbox';
 import { createSyncController } from '@/sync/syncController';
 
 import { createFakeMediaStore } from '../../dev/fakeMediaStore';
+import { createFakeSystem } from '../../dev/fakeSystem';
 import { PAID_ENTITLEMENT } from '../../dev/sampleBooks/sample';
 import { createTestStore } from '../createTestStore';
 
@@ -67,7 +68,7 @@ export function createPhone(cloud, { records = {}, latencyMs = 0 } = {}) {
       store,
       cloud: addNetwork(cloud, network),
       connectivity,
-      mediaStore,
+      files: { mediaStore, system: createFakeSystem() },
       onAccountChange() {},
     };
     return { store, controller: createSyncController(options) };

@@ -13,7 +13,7 @@ import { createEmulatorConnection } from '../../dev/emulatorConnection';
 import { EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '../../dev/emulatorProject';
 import { startMailServer } from '../../dev/launcher/mailServer';
 
-export function createMemoryStorage() {
+function createMemoryStorage() {
   const values = new Map();
   return {
     getItem: async (key) => values.get(key) ?? null,

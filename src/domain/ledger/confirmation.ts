@@ -2,9 +2,9 @@ import type { Timestamp } from '../dates';
 import type { Books } from './books';
 import { putRecord, type Change } from './changes';
 import { isPendingDraft, listMissingFields } from './drafts';
-import { planEntryWrite } from './entries';
+import { findEntry, planEntryWrite } from './entries';
 import { getRemainingQuota, planQuotaUse, type Entitlement } from './plans';
-import type { Draft } from './records';
+import type { ConflictDraft, Draft, Payer } from './records';
 
 export interface Confirmation {
   changes: Change[];
@@ -12,6 +12,16 @@ export interface Confirmation {
   confirmedIds: string[];
   incompleteIds: string[];
   overLimitIds: string[];
+}
+
+/** The losing copy replaces its record. When that record is a draft that has since been confirmed, it replaces the entry. */
+function planReplacement(books: Books, payers: Map<string, Payer>, { payload }: ConflictDraft): Change[] {
+  if (payload.collection === 'drafts' && payload.record.kind !== 'conflict') {
+    const entry = findEntry(books, payload.record.kind, payload.record.id);
+    if (entry && listMissingFields(payload.record).length === 0)
+      return planEntryWrite(payers, payload.record, entry.record);
+  }
+  return [putRecord(payload.collection, payload.record)];
 }
 
 /**
@@ -43,7 +53,7 @@ export function planConfirmation(
 
   for (const draft of drafts.filter((candidate) => isPendingDraft(books, candidate))) {
     if (draft.kind === 'conflict') {
-      entryChanges.push(putRecord(draft.payload.collection, draft.payload.record));
+      entryChanges.push(...planReplacement(books, payers, draft));
       markConfirmed(draft);
     } else if (listMissingFields(draft).length > 0) {
       keepPending(draft, result.incompleteIds);

@@ -39,8 +39,9 @@ export function toProposal(payers: Books['payers'], entry: Entry): EntryProposal
 export function planEntryWrite(
   payers: Map<string, Payer>,
   proposal: EntryProposal,
-  identity: EntryIdentity,
+  { id, source, confirmedAt }: EntryIdentity,
 ): Change[] {
+  const identity = { id, source, confirmedAt };
   const missingFields = listMissingFields(proposal);
   if (missingFields.length > 0)
     throw new Error(`Entry ${identity.id} is incomplete: ${missingFields.join(', ')}`);

@@ -11,7 +11,7 @@ const GENERATED_CHANGE_ID = 'generated';
 
 const YEARLY_COUNTS: Record<TemplateFrequency, number> = { weekly: 52, monthly: 12, quarterly: 4 };
 
-export function getOccurrenceId(templateId: string, dueDate: IsoDate): string {
+function getOccurrenceId(templateId: string, dueDate: IsoDate): string {
   return `template-${templateId}-${dueDate}`;
 }
 

@@ -97,7 +97,7 @@ function totalTrips(trips: readonly Trip[], profile: TaxProfile): MileageTotal[]
     .sort((left, right) => (left.rate.effectiveFrom < right.rate.effectiveFrom ? -1 : 1));
 }
 
-export function sumMiles(items: readonly { miles: number }[]): number {
+function sumMiles(items: readonly { miles: number }[]): number {
   return sumBy(items, (item) => toTenths(item.miles)) / 10;
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { estimateTax } from './estimateTax';
 import { TAX_YEARS } from './rates';

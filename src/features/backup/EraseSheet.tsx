@@ -7,6 +7,7 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useServices } from '@/services/services';
+import { eraseLocalData } from '@/store/commands/eraseLocalData';
 import { useAppStore } from '@/store/hooks';
 import { useSignOut } from '@/sync/useSignOut';
 
@@ -22,14 +23,13 @@ export function EraseSheet({
 }): ReactElement {
   const navigation = useAppNavigation();
   const store = useAppStore();
-  const { cloud, mediaStore } = useServices();
+  const services = useServices();
   const signOut = useSignOut();
   const erase = useMutation({
     async mutationFn() {
       // Sync stops first, or it would pull the erased records again.
       await signOut();
-      await store.erase();
-      for (const id of await mediaStore.listIds()) await mediaStore.remove(id);
+      await eraseLocalData(store, services);
     },
     onSuccess() {
       onClose();
@@ -42,7 +42,7 @@ export function EraseSheet({
       <Text color="textSecondary">
         Your books, receipt photos and settings will be removed from this phone. This can’t be undone without
         a backup.
-        {cloud &&
+        {services.cloud &&
           ' If you use cloud sync, you’ll be signed out, and what has already synced stays in the cloud.'}
       </Text>
       {erase.isError ? (

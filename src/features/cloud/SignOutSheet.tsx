@@ -9,15 +9,15 @@ import { Text } from '@/components/Text';
 import { formatCount } from '@/domain/format';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useServices } from '@/services/services';
+import { eraseLocalData } from '@/store/commands/eraseLocalData';
 import { useAppStore } from '@/store/hooks';
-import { eraseLocalData } from '@/sync/eraseLocalData';
 import { useUnsyncedCount } from '@/sync/hooks';
 import { useSignOut } from '@/sync/useSignOut';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const navigation = useAppNavigation();
   const store = useAppStore();
-  const { mediaStore } = useServices();
+  const services = useServices();
   const showToast = useShowToast();
   const signOut = useSignOut();
   const unsyncedCount = useUnsyncedCount();
@@ -27,7 +27,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
     async mutationFn() {
       await signOut();
       if (!removesBooks) return showToast({ message: 'Signed out. Your books are still on this phone.' });
-      await eraseLocalData(store, mediaStore);
+      await eraseLocalData(store, services);
       navigation.popToTop();
       showToast({ message: 'Signed out and removed from this phone' });
     },

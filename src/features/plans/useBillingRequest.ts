@@ -1,11 +1,11 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { isPaid, type Entitlement, type PaidPlan } from '@/domain/ledger/plans';
-import { BillingError, type BillingErrorCode } from '@/services/billing';
+import { BillingError, ENTITLEMENT_QUERY_KEY, type BillingErrorCode } from '@/services/billing';
 import { useServices } from '@/services/services';
 import { useAppStore } from '@/store/hooks';
 
-import { ENTITLEMENT_QUERY_KEY, storeEntitlement } from './useEntitlementRefresh';
+import { storeEntitlement } from './useEntitlementRefresh';
 
 const BILLING_MUTATION_KEY = ['billing'];
 

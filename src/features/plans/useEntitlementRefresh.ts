@@ -1,12 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { Entitlement } from '@/domain/ledger/plans';
+import { ENTITLEMENT_QUERY_KEY } from '@/services/billing';
 import { useServices } from '@/services/services';
 import type { AppStore } from '@/store/appStore';
 import { useAppStore } from '@/store/hooks';
 import { useForegroundEffect } from '@/store/useForegroundEffect';
-
-export const ENTITLEMENT_QUERY_KEY = ['entitlement'];
 
 export async function storeEntitlement(store: AppStore, { plan, expiresAt }: Entitlement): Promise<void> {
   const stored = store.getState().preferences.entitlement;

@@ -82,6 +82,22 @@ describe('confirming', () => {
     expect([...store.getState().books.payers.values()]).toMatchObject([{ name: 'Acme Studio' }]);
   });
 
+  test('the other version of a draft that was since confirmed replaces its entry', async () => {
+    const draft = buildExpenseDraft();
+    const otherVersion = { ...draft, payload: { ...draft.payload, amountCents: 1234 } };
+    const conflict = {
+      ...buildExpenseDraft(),
+      kind: 'conflict',
+      payload: { collection: 'drafts', record: otherVersion },
+    };
+    const { store } = createTestStore({ records: { drafts: [draft, conflict] } });
+    await confirmDrafts(store, [draft.id]);
+    await confirmDrafts(store, [conflict.id]);
+    expect([...store.getState().books.expenses.values()]).toMatchObject([
+      { id: draft.id, amountCents: 1234 },
+    ]);
+  });
+
   test('a crash at any write of a bulk confirmation neither loses nor doubles a draft', async () => {
     const drafts = [
       buildExpenseDraft(),

@@ -60,11 +60,7 @@ export function updateEntry(store: AppStore, id: string, proposal: EntryProposal
   return store.commit(({ books }) => {
     const record = findEntry(books, proposal.kind, id)?.record;
     if (!record) throw new Error(`No ${proposal.kind} entry with id ${id}`);
-    return planEntryWrite(new Map(books.payers), proposal, {
-      id,
-      source: record.source,
-      confirmedAt: record.confirmedAt,
-    });
+    return planEntryWrite(new Map(books.payers), proposal, record);
   });
 }
 

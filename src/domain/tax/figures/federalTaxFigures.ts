@@ -40,7 +40,7 @@ function listSelfEmploymentSteps({ facts, worksheets: { selfEmployment } }: TaxE
   ];
 }
 
-export function describeSelfEmploymentTax(estimate: TaxEstimate): Figure {
+function describeSelfEmploymentTax(estimate: TaxEstimate): Figure {
   return {
     label: 'Self-employment tax',
     caption: 'Schedule SE',

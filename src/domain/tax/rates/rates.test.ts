@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getRates, TAX_YEARS, YEAR_RATES } from '.';
 import * as californiaConstants from './californiaConstants';
