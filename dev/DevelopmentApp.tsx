@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { createDevelopmentServices } from './createDevelopmentServices';
 import { DevelopmentMenu } from './DevelopmentMenu';
 import type { DevelopmentSettings } from './developmentSettings';
+import { keepCoveredScreensLaidOut } from './preview/coveredScreens';
 import { reportFontScale } from './preview/fontScale';
 import { parseSettings } from './preview/urlSettings';
 
@@ -15,7 +16,10 @@ interface Launch {
   services: Services;
 }
 
-const query = Platform.OS === 'web' ? location.search : '';
+const isPreview = Platform.OS === 'web';
+if (isPreview) keepCoveredScreensLaidOut();
+
+const query = isPreview ? location.search : '';
 const fontScale = new URLSearchParams(query).get('fontScale');
 if (fontScale) reportFontScale(Number(fontScale));
 

@@ -67,7 +67,7 @@ export function MonthlyChart({ title, series, summary }: MonthlyChartProps): Rea
         aria-label={summary}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
-        <View style={[styles.plot, { borderBottomColor: colors.border }]}>
+        <View aria-hidden style={[styles.plot, { borderBottomColor: colors.border }]}>
           {width > 0 && (
             <BarChart
               data={bars}

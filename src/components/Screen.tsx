@@ -100,12 +100,10 @@ export function Screen({
 }: ScreenProps & { isModal?: boolean }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const sideStyle = useIsLargeText()
-    ? undefined
-    : [styles.headerSide, Boolean(headerAction || hasYearSelector) && styles.wideHeaderSide];
+  const isLargeText = useIsLargeText();
   const header = (
     <View style={styles.header}>
-      <View style={sideStyle}>
+      <View style={!isLargeText && styles.headerSide}>
         <IconButton
           icon={isModal ? 'close' : 'chevron-back'}
           label={isModal ? 'Close' : 'Back'}
@@ -115,7 +113,15 @@ export function Screen({
       <Text role="heading" variant="heading" align="center" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
-      <View style={[styles.headerAction, sideStyle]}>
+      <View
+        style={[
+          styles.headerAction,
+          !isLargeText && [
+            styles.headerSide,
+            Boolean(headerAction || hasYearSelector) && styles.wideHeaderSide,
+          ],
+        ]}
+      >
         {headerAction}
         {hasYearSelector && (
           <View style={styles.yearSelector}>
@@ -161,5 +167,5 @@ const useStyles = createStylesHook((colors) => ({
     marginLeft: 'auto',
   },
   yearSelector: { marginRight: SPACING.md },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 }));

@@ -1,5 +1,6 @@
+import { getLocales } from 'expo-localization';
 import type { ComponentPropsWithRef, ReactElement, ReactNode } from 'react';
-import { TextInput as NativeTextInput, View } from 'react-native';
+import { Platform, TextInput as NativeTextInput, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/metrics';
 import { createStylesHook, useTheme } from '@/theme/theme';
@@ -8,6 +9,12 @@ import { TEXT_STYLES } from '@/theme/typography';
 import { Icon, type IconName } from './Icon';
 
 export type TextInputProps = ComponentPropsWithRef<typeof NativeTextInput>;
+
+/** Amounts take a decimal point, and iOS's decimal pad has only the region's own separator. */
+export const DECIMAL_KEYBOARD_TYPE =
+  Platform.OS === 'ios' && getLocales()[0].decimalSeparator === ','
+    ? 'numbers-and-punctuation'
+    : 'decimal-pad';
 
 export function TextInput({ style, ...props }: TextInputProps): ReactElement {
   const { colors, scheme } = useTheme();

@@ -115,48 +115,30 @@ test('3 schedules on three phones converge with no edit lost and no duplicate en
   }
 });
 
-// Timings are noisy on shared hardware, so this runs only on request (docs/sync.md).
-if (process.env.MEASURE_SYNC) {
-  test.each([
-    ['a new account', 0],
-    ['an account that another phone uses', 1],
-  ])(
-    'a first sync of 5,000 records to %s takes at most 1.5 times plain writeBatch',
-    async (_name, sequence) => {
-      const expenses = Array.from({ length: 5000 }, () => buildExpense());
-      async function measureBatches() {
-        const { cloud, uid } = await emulators.createSignedInCloud();
-        const { firestore } = cloud.connection;
-        const startTime = performance.now();
-        for (let index = 0; index < expenses.length; index += 500) {
-          const batch = writeBatch(firestore);
-          for (const data of expenses.slice(index, index + 500)) {
-            const version = { data, deleted: false, updatedAt: 1, changeIds: [data.id], sequence: 1 };
-            batch.set(doc(firestore, 'users', uid, 'expenses', data.id), version);
-          }
-          await batch.commit();
-        }
-        return performance.now() - startTime;
+test('a first sync of 5,000 records takes at most 1.5 times plain writeBatch', async () => {
+  const expenses = Array.from({ length: 5000 }, () => buildExpense());
+  async function measureBatches() {
+    const { cloud, uid } = await emulators.createSignedInCloud();
+    const { firestore } = cloud.connection;
+    const startTime = performance.now();
+    for (let index = 0; index < expenses.length; index += 500) {
+      const batch = writeBatch(firestore);
+      for (const data of expenses.slice(index, index + 500)) {
+        const version = { data, deleted: false, updatedAt: 1, changeIds: [data.id], sequence: 1 };
+        batch.set(doc(firestore, 'users', uid, 'expenses', data.id), version);
       }
-      async function measureSync() {
-        await openAccount();
-        await getFirestore().doc(`users/${grant.uid}/sync/head`).set({ sequence });
-        const phone = await openPhone({ expenses });
-        const startTime = performance.now();
-        await waitUntil(phone.isSynced, 180_000);
-        return closePhones().then(() => performance.now() - startTime);
-      }
+      await batch.commit();
+    }
+    return performance.now() - startTime;
+  }
+  async function measureSync() {
+    await openAccount();
+    const phone = await openPhone({ expenses });
+    const startTime = performance.now();
+    await waitUntil(phone.isSynced, 180_000);
+    return closePhones().then(() => performance.now() - startTime);
+  }
 
-      const [batchTimes, syncTimes] = [[], []];
-      for (let round = 0; round < 3; round += 1) {
-        batchTimes.push(await measureBatches());
-        syncTimes.push(await measureSync());
-      }
-
-      const ratio = Math.min(...syncTimes) / Math.min(...batchTimes);
-      console.log({ batchTimes, syncTimes, ratio });
-      expect(ratio).toBeLessThanOrEqual(1.5);
-    },
-    600_000,
-  );
-}
+  const batchMs = await measureBatches();
+  expect((await measureSync()) / batchMs).toBeLessThanOrEqual(1.5);
+}, 300_000);

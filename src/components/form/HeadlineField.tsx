@@ -10,7 +10,7 @@ import { TEXT_STYLES } from '@/theme/typography';
 
 import { useHeadlineFontSize } from '../Amount';
 import { Text } from '../Text';
-import { TextInput } from '../TextInput';
+import { DECIMAL_KEYBOARD_TYPE, TextInput } from '../TextInput';
 import { FieldError } from './FieldRow';
 
 interface HeadlineFieldProps {
@@ -65,7 +65,7 @@ export function HeadlineField({
             ref={inputRef}
             aria-label={label}
             autoFocus={autoFocus}
-            keyboardType="decimal-pad"
+            keyboardType={DECIMAL_KEYBOARD_TYPE}
             returnKeyType="done"
             placeholder={PLACEHOLDER}
             value={value}

@@ -9,7 +9,7 @@ import { SPACING } from '@/theme/metrics';
 
 import { Chip } from '../Chip';
 import { Text } from '../Text';
-import { TextInput, type TextInputProps } from '../TextInput';
+import { DECIMAL_KEYBOARD_TYPE, TextInput, type TextInputProps } from '../TextInput';
 import { FIELD_HEIGHT, FieldRow, type FieldProps } from './FieldRow';
 
 const MAX_SUGGESTION_COUNT = 6;
@@ -116,7 +116,7 @@ function formatAmountText(text: string): string {
 export function MoneyField(props: TextFieldProps): ReactElement {
   return (
     <TextField
-      keyboardType="decimal-pad"
+      keyboardType={DECIMAL_KEYBOARD_TYPE}
       placeholder="$0"
       hasWideLabel
       formatText={formatAmountText}

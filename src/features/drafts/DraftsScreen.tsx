@@ -50,8 +50,10 @@ export function DraftsScreen(): ReactElement {
     );
   }
 
-  const selectedIds = drafts.filter((draft) => selection?.has(draft.id)).map((draft) => draft.id);
-  const isAllSelected = selectedIds.length === drafts.length;
+  // Confirming a conflict overwrites a newer edit, so each is decided on its own.
+  const selectableDrafts = drafts.filter((draft) => draft.kind !== 'conflict');
+  const selectedIds = selectableDrafts.filter((draft) => selection?.has(draft.id)).map((draft) => draft.id);
+  const isAllSelected = selectedIds.length === selectableDrafts.length;
 
   function applyToSelection(action: (draftIds: string[]) => Promise<void>): void {
     if (selectedIds.length === 0)
@@ -82,9 +84,9 @@ export function DraftsScreen(): ReactElement {
 
   const listHeader = selection ? (
     <Button
-      label={isAllSelected ? 'Select none' : `Select all ${drafts.length}`}
+      label={isAllSelected ? 'Select none' : `Select all ${selectableDrafts.length}`}
       variant="plain"
-      onPress={() => setSelection(new Set(isAllSelected ? [] : drafts.map((draft) => draft.id)))}
+      onPress={() => setSelection(new Set(isAllSelected ? [] : selectableDrafts.map((draft) => draft.id)))}
     />
   ) : (
     <Caption align="center" style={styles.item}>
@@ -118,15 +120,17 @@ export function DraftsScreen(): ReactElement {
       isScrollable={false}
       footer={footer}
       headerAction={
-        <Button
-          label={selection ? 'Cancel' : 'Select'}
-          variant="plain"
-          onPress={() => setSelection(selection ? null : new Set())}
-        />
+        (selection || selectableDrafts.length > 0) && (
+          <Button
+            label={selection ? 'Cancel' : 'Select'}
+            variant="plain"
+            onPress={() => setSelection(selection ? null : new Set())}
+          />
+        )
       }
     >
       <FlashList
-        data={drafts}
+        data={selection ? selectableDrafts : drafts}
         renderItem={renderDraft}
         keyExtractor={(draft) => draft.id}
         getItemType={(draft) => draft.kind}

@@ -63,6 +63,20 @@ test('a bulk confirmation books the complete drafts and reports the rest', async
   expect(screen.getByText('1 draft needs more details. 2 drafts confirmed')).toBeOnTheScreen();
 });
 
+test('a bulk confirmation leaves a sync conflict for the user to decide', async () => {
+  const conflict = {
+    ...CANVA,
+    kind: 'conflict',
+    payload: { collection: 'clients', record: { id: 'acme', name: 'Old name' } },
+  };
+  const app = await openDrafts([ADOBE, conflict]);
+  await press('Select');
+  await press('Select all 1');
+  await press('Confirm 1');
+  expect(app.listRecords('clients')).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Use other version' })).toBeOnTheScreen();
+});
+
 test('a failed confirmation says so and keeps the draft', async () => {
   const app = await openDrafts([ADOBE]);
   app.results.storage = 'failed';

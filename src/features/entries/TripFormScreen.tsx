@@ -12,6 +12,7 @@ import { HeadlineField } from '@/components/form/HeadlineField';
 import { TextField } from '@/components/form/TextField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
+import { DECIMAL_KEYBOARD_TYPE } from '@/components/TextInput';
 import { formatMiles } from '@/domain/format';
 import { createTripPayload } from '@/domain/ledger/drafts';
 import {
@@ -92,7 +93,7 @@ function DistanceFields({ miles }: { miles: number | null }): ReactElement {
             name="odometerStart"
             label="Start reading"
             placeholder="0"
-            keyboardType="decimal-pad"
+            keyboardType={DECIMAL_KEYBOARD_TYPE}
             hasWideLabel
             suggestions={latestReading === null ? [] : [String(latestReading)]}
           />
@@ -100,7 +101,7 @@ function DistanceFields({ miles }: { miles: number | null }): ReactElement {
             name="odometerEnd"
             label="End reading"
             placeholder="0"
-            keyboardType="decimal-pad"
+            keyboardType={DECIMAL_KEYBOARD_TYPE}
             hasWideLabel
           />
         </ListCard>
