@@ -45,6 +45,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which halves the speed on two.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('unit', ['<rootDir>/{src,dev,functions,plugins}/**/*.test.ts'], {

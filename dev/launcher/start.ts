@@ -27,7 +27,13 @@ async function startCloud(host: string): Promise<boolean> {
 
 async function runExpo(emulatorHost: string): Promise<void> {
   const expo = spawn('expo', ['start', 'dev', '--dev-client', '--web', ...process.argv.slice(2)], {
-    env: { ...process.env, EXPO_PUBLIC_EMULATOR_HOST: emulatorHost },
+    // The app uses no Expo account or service, so the CLI need not contact one.
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      ...process.env,
+      EXPO_PUBLIC_EMULATOR_HOST: emulatorHost,
+    },
     stdio: 'inherit',
   });
   interrupted.then(() => expo.kill('SIGINT'));
