@@ -10,6 +10,7 @@ import type {
   Income,
   Payer,
   Trip,
+  VehicleUse,
 } from '@/domain/ledger/records';
 import { createAsset } from '@/domain/tax/depreciation/assetForm';
 
@@ -91,6 +92,17 @@ export function buildExpenseDraft(
     },
     values,
   );
+}
+
+export function buildVehicleUse(values: Partial<VehicleUse> = {}): VehicleUse {
+  return {
+    placedInService: '2024-03-18',
+    commutingMiles: 0,
+    otherMiles: 6200,
+    isAvailableOffDuty: true,
+    hasAnotherVehicle: false,
+    ...values,
+  };
 }
 
 export function buildAsset(values: Partial<Asset> = {}): Asset {

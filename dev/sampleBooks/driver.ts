@@ -2,7 +2,7 @@
 import { addDaysToDate } from '@/domain/dates';
 import { createProfile } from '@/domain/ledger/profile';
 
-import { buildExpense, buildIncome, buildPayer, buildTrip } from './builders';
+import { buildExpense, buildIncome, buildPayer, buildTrip, buildVehicleUse } from './builders';
 import { createRandom, listMonthlyDates, repeat } from './random';
 import type { Sample } from './sample';
 
@@ -23,6 +23,7 @@ export function createDriverSample(): Sample {
           californiaWithholdingCents: 48_000,
           priorYearTaxCents: 412_000,
           priorYearAgiCents: 4_380_000,
+          vehicleUse: buildVehicleUse({ commutingMiles: 3100 }),
         }),
       ],
       payers: PAYERS,

@@ -10,6 +10,11 @@ export const SCENES: Scene[] = [
       await user.press(/^1 trip without a purpose/);
       await capture('missing-purposes');
       await user.press('Back');
+      await user.press(/^Add your vehicle details/);
+      await capture('vehicle');
+      await user.press('Save for 2026');
+      await capture('vehicle-invalid');
+      await user.press('Close');
       await user.press(/^Names on the packet/);
       await capture('names');
       await user.press('Close');

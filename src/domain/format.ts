@@ -67,6 +67,10 @@ export function formatMiles(miles: number): string {
   return `${groupThousands(text.slice(0, -2))}${text.slice(-2)}`;
 }
 
+export function formatYesNo(value: boolean): string {
+  return value ? 'Yes' : 'No';
+}
+
 /** "1 draft", "2 drafts". */
 export function formatCount(count: number, singular: string, plural: string = `${singular}s`): string {
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;

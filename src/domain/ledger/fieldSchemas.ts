@@ -2,7 +2,7 @@
 import * as yup from 'yup';
 
 import { formatInteger, formatMoney, formatPlainAmount } from '../format';
-import { MAX_AMOUNT_CENTS, parseAmount, type Cents } from '../money';
+import { MAX_AMOUNT_CENTS, parseAmount, parseDecimal, type Cents } from '../money';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits';
 
 type TextSchema = yup.StringSchema<string | undefined>;
@@ -50,9 +50,10 @@ export function createAmountSchema(label: string): TextSchema {
   );
 }
 
-/** Returns NaN unless `text` is a whole number, with an optional percent sign. */
+/** Returns NaN unless `text` is a whole number, with optional thousands separators and percent sign. */
 export function parseWholeNumber(text: string): number {
-  return Number(/^(\d+)\s*%?$/.exec(text.trim())?.[1]);
+  const value = parseDecimal(text.trim().replace(/%$/, ''));
+  return value?.isInteger() ? value.toNumber() : NaN;
 }
 
 export function createWholeNumberSchema(label: string, minimum: number, maximum: number): TextSchema {
@@ -60,7 +61,7 @@ export function createWholeNumberSchema(label: string, minimum: number, maximum:
     const value = parseWholeNumber(text);
     return value >= minimum && value <= maximum
       ? null
-      : `${label} must be a whole number from ${minimum} to ${maximum}.`;
+      : `${label} must be a whole number from ${minimum} to ${formatInteger(maximum)}.`;
   });
 }
 

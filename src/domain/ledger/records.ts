@@ -197,6 +197,15 @@ export type VehicleMethod = 'standardMileage' | 'actualCosts';
 
 export type PaymentTarget = 'fullEstimate' | 'safeHarbor';
 
+/** The answers to Schedule C, Part IV that the trips do not supply. They change no tax figure. */
+export interface VehicleUse {
+  placedInService: IsoDate;
+  commutingMiles: number;
+  otherMiles: number;
+  isAvailableOffDuty: boolean;
+  hasAnotherVehicle: boolean;
+}
+
 export interface TaxProfile {
   /** The year, as text. */
   id: string;
@@ -205,6 +214,8 @@ export interface TaxProfile {
   vehicleMethod: VehicleMethod;
   /** Business miles as a share of all miles. Used under `actualCosts`. */
   vehicleBusinessUsePct: number;
+  /** Absent until the user answers. */
+  vehicleUse?: VehicleUse;
   qualifyingChildCount: number;
   isSpecifiedServiceBusiness: boolean;
   isTippedOccupation: boolean;

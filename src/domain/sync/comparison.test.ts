@@ -1,5 +1,10 @@
 import { listFieldDifferences } from './comparison';
-import { buildExpense, buildExpenseDraft, buildPayer } from '../../../dev/sampleBooks/builders';
+import {
+  buildExpense,
+  buildExpenseDraft,
+  buildPayer,
+  buildVehicleUse,
+} from '../../../dev/sampleBooks/builders';
 import { createPhotographerSample } from '../../../dev/sampleBooks/photographer';
 import { createBooks } from '../ledger/books';
 import { createProfile } from '../ledger/profile';
@@ -24,6 +29,13 @@ test('drafts are compared by their payloads', () => {
   expect(listRows(buildExpenseDraft(), buildExpenseDraft({ payee: 'Canva' }))).toEqual([
     ['Payee', 'Adobe', 'Canva'],
   ]);
+});
+
+test('profiles are compared by their vehicle details', () => {
+  const [current, other] = [6200, 7000].map((otherMiles) =>
+    createProfile(2026, { vehicleUse: buildVehicleUse({ otherMiles }) }),
+  );
+  expect(listRows(current, other)).toEqual([['Other miles', '6,200', '7,000']]);
 });
 
 test('an unknown amount differs from zero', () => {

@@ -1,5 +1,5 @@
 // The fields of any record as the user reads them, for showing the two versions of a conflict.
-import { formatDate, formatMiles, formatMoney } from '../format';
+import { formatDate, formatInteger, formatMiles, formatMoney, formatYesNo } from '../format';
 import type { Books } from '../ledger/books';
 import { getCategory } from '../ledger/categories';
 import { getPayerName } from '../ledger/payers';
@@ -22,7 +22,6 @@ type Formatter = (value: never, books: Books) => string;
 const EMPTY_TEXT = 'None';
 const FORM_STATUS_LABELS = { notExpected: 'Not expected', expected: 'Expected', received: 'Received' };
 
-const formatBoolean: Formatter = (value: boolean) => (value ? 'Yes' : 'No');
 const formatPercent: Formatter = (value: number) => `${value}%`;
 const formatWord: Formatter = (value: string) => value.charAt(0).toUpperCase() + value.slice(1);
 const formatClient: Formatter = (id: string, books) => books.clients.get(id)?.name ?? 'Deleted client';
@@ -49,7 +48,7 @@ const FIELDS: Record<string, [label: string, format: Formatter]> = {
   costCents: ['Cost', formatMoney],
   ordinaryIncomeCents: ['Ordinary income', formatMoney],
   miles: ['Miles', formatMiles],
-  isRoundTrip: ['Round trip', formatBoolean],
+  isRoundTrip: ['Round trip', formatYesNo],
   odometer: ['Odometer', formatOdometer],
   date: ['Date', formatDate],
   categoryId: ['Category', (id: string, books) => getCategory(books.categories, id).name],
@@ -60,7 +59,7 @@ const FIELDS: Record<string, [label: string, format: Formatter]> = {
   form1099Status: ['Form 1099', createLabelFormatter(FORM_STATUS_LABELS)],
   frequency: ['Repeats', formatWord],
   anchorDate: ['Starts', formatDate],
-  isActive: ['Active', formatBoolean],
+  isActive: ['Active', formatYesNo],
   placedInService: ['Placed in service', formatDate],
   method: ['Method', createLabelFormatter(METHOD_LABELS)],
   lifeYears: ['Life in years', String],
@@ -69,24 +68,28 @@ const FIELDS: Record<string, [label: string, format: Formatter]> = {
   squareFeet: ['Square feet', String],
   monthCount: ['Months used', String],
   year: ['Year', String],
-  isSelfEmploymentIncome: ['Self-employment income', formatBoolean],
+  isSelfEmploymentIncome: ['Self-employment income', formatYesNo],
   taxYear: ['Tax year', String],
   jurisdiction: ['Tax', createLabelFormatter(JURISDICTION_LABELS)],
   quarter: ['Quarter', String],
   filingStatus: ['Filing status', createLabelFormatter(FILING_STATUS_LABELS)],
-  isCaliforniaResident: ['Lives in California', formatBoolean],
+  isCaliforniaResident: ['Lives in California', formatYesNo],
   vehicleMethod: ['Vehicle method', createLabelFormatter(VEHICLE_METHOD_LABELS)],
   vehicleBusinessUsePct: ['Vehicle business use', formatPercent],
+  commutingMiles: ['Commuting miles', formatInteger],
+  otherMiles: ['Other miles', formatInteger],
+  isAvailableOffDuty: ['Vehicle available after work', formatYesNo],
+  hasAnotherVehicle: ['Another vehicle', formatYesNo],
   qualifyingChildCount: ['Children under 17', String],
-  isSpecifiedServiceBusiness: ['Specified service business', formatBoolean],
-  isTippedOccupation: ['Tipped occupation', formatBoolean],
-  isCaliforniaLlc: ['California LLC', formatBoolean],
-  isFirstLlcYear: ['LLC formed this year', formatBoolean],
-  usesBonusDepreciation: ['Bonus depreciation', formatBoolean],
+  isSpecifiedServiceBusiness: ['Specified service business', formatYesNo],
+  isTippedOccupation: ['Tipped occupation', formatYesNo],
+  isCaliforniaLlc: ['California LLC', formatYesNo],
+  isFirstLlcYear: ['LLC formed this year', formatYesNo],
+  usesBonusDepreciation: ['Bonus depreciation', formatYesNo],
   ...Object.fromEntries(
     Object.entries(PROFILE_AMOUNT_LABELS).map(([name, label]) => [name, [label, formatMoney]]),
   ),
-  arePriorYearBooksComplete: ['Prior year’s books are complete', formatBoolean],
+  arePriorYearBooksComplete: ['Prior year’s books are complete', formatYesNo],
   paymentTarget: [
     'Quarterly target',
     createLabelFormatter({ fullEstimate: 'Full estimate', safeHarbor: 'Safe harbor' }),
@@ -97,9 +100,10 @@ const FIELDS: Record<string, [label: string, format: Formatter]> = {
 
 type FlatRecord = Record<string, unknown> & Partial<Pick<Payer, 'forms'>>;
 
-/** Drafts and templates keep their entry's fields in `payload`. */
-function flattenRecord(record: object | undefined): FlatRecord {
-  return { ...record, ...(record as { payload?: object } | undefined)?.payload };
+/** Drafts and templates nest fields in `payload`, and profiles in `vehicleUse`. */
+function flattenRecord(record: object = {}): FlatRecord {
+  const { payload, vehicleUse } = record as { payload?: object; vehicleUse?: object };
+  return { ...record, ...payload, ...vehicleUse };
 }
 
 function formatForm(form: Form1099 | undefined): string {

@@ -39,6 +39,7 @@ test.each([
   ['miles as text', 'trips', buildTrip({ miles: '10' })],
   ['a negative count', 'counters', { id: '2027-01', expensesConfirmed: -1, voiceCaptures: 0 }],
   ['a profile whose id is not a year', 'profile', { ...createProfile(2026), id: 'latest' }],
+  ['incomplete vehicle details', 'profile', createProfile(2026, { vehicleUse: { otherMiles: 1 } })],
   ['an id with a slash', 'expenses', buildExpense({ id: 'a/b' })],
   ['the id __proto__', 'expenses', buildExpense({ id: '__proto__' })],
   ['an empty id', 'expenses', buildExpense({ id: '' })],

@@ -11,6 +11,7 @@ import type {
   IncomePayload,
   RecordTypes,
   TripPayload,
+  VehicleUse,
 } from '../ledger/records';
 import { FILING_STATUSES, RECOVERY_YEARS } from '../tax/rates/types';
 import { EXPENSE_LINE_IDS } from '../tax/scheduleCLines';
@@ -146,6 +147,14 @@ const hasTemplateFields = matchShape<Omit<RecordTypes['templates'], 'kind' | 'pa
   isActive: isBoolean,
 });
 
+const isVehicleUse = matchShape<VehicleUse>({
+  placedInService: isDate,
+  commutingMiles: isCount,
+  otherMiles: isCount,
+  isAvailableOffDuty: isBoolean,
+  hasAnotherVehicle: isBoolean,
+});
+
 const RECORD_PREDICATES: Record<CollectionName, Predicate> = {
   expenses: matchShape<RecordTypes['expenses']>({
     ...EXPENSE_FIELDS,
@@ -203,6 +212,7 @@ const RECORD_PREDICATES: Record<CollectionName, Predicate> = {
     isCaliforniaResident: isBoolean,
     vehicleMethod: matchOneOf('standardMileage', 'actualCosts'),
     vehicleBusinessUsePct: isPercent,
+    vehicleUse: allowUndefined(isVehicleUse),
     qualifyingChildCount: isCount,
     isSpecifiedServiceBusiness: isBoolean,
     isTippedOccupation: isBoolean,

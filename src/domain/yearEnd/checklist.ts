@@ -2,9 +2,11 @@ import { getYear, type IsoDate } from '../dates';
 import { filterByGroup, listPayerTotals } from './form1099s';
 import { listEntriesInYear, type Books } from '../ledger/books';
 import { listPendingDrafts } from '../ledger/drafts';
+import { getProfile } from '../ledger/profile';
 import { compareNewestFirst } from '../ledger/recents';
 import type { Draft, Trip } from '../ledger/records';
 import { sumBy, type Cents } from '../money';
+import { hasVehicleClaim } from './vehicleUse';
 import { getInstallment, listPlansForYear } from '../tax/quarterlies/installments';
 
 /** The federal and California fourth installments together, with any earlier shortfall. */
@@ -21,6 +23,7 @@ interface Checklist {
   pendingDraftCount: number;
   missingPurposeCount: number;
   missingFormCount: number;
+  vehicleStatus: 'notNeeded' | 'missing' | 'answered';
   /** Null for a year without rate tables. */
   fourthPayment: FourthPayment | null;
 }
@@ -38,6 +41,11 @@ function canAffectYear(draft: Draft, year: number): boolean {
   return !('date' in fields) || getYear(fields.date) === year;
 }
 
+function getVehicleStatus(books: Books, year: number): Checklist['vehicleStatus'] {
+  if (!hasVehicleClaim(books, year)) return 'notNeeded';
+  return getProfile(books.profile, year).vehicleUse ? 'answered' : 'missing';
+}
+
 function getFourthPayment(books: Books, year: number, today: IsoDate): FourthPayment | null {
   const installments = listPlansForYear(books, year, today).map((plan) => getInstallment(plan, 4));
   const dueDate = installments[0]?.dueDate;
@@ -52,6 +60,7 @@ export function computeChecklist(books: Books, year: number, today: IsoDate): Ch
     pendingDraftCount: listPendingDrafts(books).filter((draft) => canAffectYear(draft, year)).length,
     missingPurposeCount: listTripsWithoutPurpose(books, year).length,
     missingFormCount: filterByGroup(listPayerTotals(books, year), 'expected').length,
+    vehicleStatus: getVehicleStatus(books, year),
     fourthPayment: getFourthPayment(books, year, today),
   };
 }

@@ -33,11 +33,8 @@ function describeFourthPayment(
 function useChecklistItems(year: number): ChecklistItem[] {
   const { navigate } = useAppNavigation();
   const today = useToday();
-  const { pendingDraftCount, missingPurposeCount, missingFormCount, fourthPayment } = computeChecklist(
-    useBooks(),
-    year,
-    today,
-  );
+  const { pendingDraftCount, missingPurposeCount, missingFormCount, vehicleStatus, fourthPayment } =
+    computeChecklist(useBooks(), year, today);
   const items: ChecklistItem[] = [
     {
       icon: 'file-tray-full-outline',
@@ -64,16 +61,27 @@ function useChecklistItems(year: number): ChecklistItem[] {
       onPress: () => navigate('Reconciliation'),
     },
   ];
-  if (!fourthPayment) return items;
-  const paymentItem: ChecklistItem = {
-    icon: 'calendar-outline',
-    isDone: fourthPayment.amountCents === 0,
-    doneTitle: 'No fourth payment left to make',
-    title: 'Fourth estimated payment',
-    subtitle: describeFourthPayment(fourthPayment, today),
-    onPress: () => navigate('Quarterlies', { year }),
-  };
-  return [...items, paymentItem];
+  if (vehicleStatus !== 'notNeeded') {
+    items.push({
+      icon: 'speedometer-outline',
+      isDone: vehicleStatus === 'answered',
+      doneTitle: 'Vehicle details added',
+      title: 'Add your vehicle details',
+      subtitle: 'Schedule C asks for your personal miles',
+      onPress: () => navigate('VehicleUse'),
+    });
+  }
+  if (fourthPayment) {
+    items.push({
+      icon: 'calendar-outline',
+      isDone: fourthPayment.amountCents === 0,
+      doneTitle: 'No fourth payment left to make',
+      title: 'Fourth estimated payment',
+      subtitle: describeFourthPayment(fourthPayment, today),
+      onPress: () => navigate('Quarterlies', { year }),
+    });
+  }
+  return items;
 }
 
 export function YearEndChecklist({ year }: { year: number }): ReactElement {
@@ -84,7 +92,15 @@ export function YearEndChecklist({ year }: { year: number }): ReactElement {
       <ListCard>
         {items.map(({ isDone, doneTitle, ...rowProps }) =>
           isDone ? (
-            <ListRow key={doneTitle} icon="checkmark" tone="positive" title={doneTitle} titleVariant="body" />
+            <ListRow
+              key={doneTitle}
+              icon="checkmark"
+              tone="positive"
+              title={doneTitle}
+              titleVariant="body"
+              hasChevron
+              onPress={rowProps.onPress}
+            />
           ) : (
             <ListRow key={doneTitle} {...rowProps} tone="accent" hasChevron />
           ),

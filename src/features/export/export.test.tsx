@@ -1,6 +1,9 @@
-import { buildExpense, buildTrip } from '../../../dev/sampleBooks/builders';
+import { createProfile } from '@/domain/ledger/profile';
+
+import { buildExpense, buildTrip, buildVehicleUse } from '../../../dev/sampleBooks/builders';
 import { PAID_ENTITLEMENT } from '../../../dev/sampleBooks/sample';
 import { SLOW_DELAY_MS } from '../../../dev/standInDelay';
+import { readRows } from '../../../test/packetText';
 import { advanceTime, openTab, press, renderApp, screen, typeInto } from '../../../test/renderApp';
 
 async function openExport({ preferences, ...options } = {}) {
@@ -55,13 +58,34 @@ test('the saved names are printed on the packet', async () => {
 
 test('the checklist leads to a trip’s form, and is done once the purpose is saved', async () => {
   await openExport({ records: { trips: [buildTrip({ purpose: '' })] } });
-  expect(screen.getByText('3 of 4 done')).toBeOnTheScreen();
+  expect(screen.getByText('3 of 5 done')).toBeOnTheScreen();
   await press(/1 trip without a purpose/);
   await press(/Home to Acme Studio/);
   await typeInto('Purpose', 'Photo shoot');
   await press('Save trip');
   await press('Done');
-  expect(screen.getByText('4 of 4 done')).toBeOnTheScreen();
+  expect(screen.getByText('4 of 5 done')).toBeOnTheScreen();
+});
+
+test('the vehicle details from the checklist are printed in the packet', async () => {
+  const app = await openExport({ records: { trips: [buildTrip()] } });
+  await press(/Add your vehicle details/);
+  await typeInto('Commuting miles', '0');
+  await typeInto('Other miles', '6,200');
+  await press('Save for 2026');
+  await press('Share PDF');
+  expect(readRows(app.services.printer.printedPages[0], 'Schedule C')).toContainEqual([
+    '44c',
+    'Other miles',
+    '6,200',
+  ]);
+});
+
+test('saved vehicle details reopen from the checklist', async () => {
+  const profile = [createProfile(2026, { vehicleUse: buildVehicleUse({ otherMiles: 6200 }) })];
+  await openExport({ records: { trips: [buildTrip()], profile } });
+  await press(/Vehicle details added/);
+  expect(screen.getByLabelText('Other miles')).toHaveDisplayValue('6200');
 });
 
 test('a plan that ends while Export is open leads to the Paywall', async () => {

@@ -6,6 +6,7 @@ import {
   buildPayer,
   buildPayment,
   buildTrip,
+  buildVehicleUse,
   DEFAULT_PAYER,
 } from '../../../../dev/sampleBooks/builders';
 import { readRows, renderPacket } from '../../../../test/packetText';
@@ -23,7 +24,17 @@ function readNotes(records) {
 }
 
 describe('Schedule C', () => {
-  test('lists the lines in form order, with subtotals, spent and deductible amounts, and Part V', () => {
+  test('marks unanswered vehicle questions, and tells the preparer', () => {
+    const records = { trips: [buildTrip()] };
+    expect(readSection('Schedule C', records)).toContainEqual(['44b', 'Commuting miles', 'Not recorded']);
+    expect(readNotes(records)).toContain('Schedule C, Part IV is incomplete');
+  });
+
+  test('has no Part IV without a vehicle claim', () => {
+    expect(renderPacket(createBooks(INCOME))).not.toContain('Part IV');
+  });
+
+  test('lists the lines in form order, with subtotals, spent and deductible amounts, and Parts IV and V', () => {
     const rows = readSection('Schedule C', {
       ...INCOME,
       expenses: [
@@ -33,6 +44,7 @@ describe('Schedule C', () => {
       ],
       trips: [buildTrip()],
       homeOffice: [{ id: '2026', squareFeet: 100, monthCount: 12 }],
+      profile: [createProfile(2026, { vehicleUse: buildVehicleUse() })],
     });
     expect(rows).toEqual([
       ['1', 'Gross receipts', '$80,000.00'],
@@ -47,6 +59,13 @@ describe('Schedule C', () => {
       ['29', 'Tentative profit or loss', '$77,872.76'],
       ['30', 'Home office', '$500.00'],
       ['31', 'Net profit or loss', '$77,372.76'],
+      ['43', 'Placed in service for business', 'Mar 18, 2024'],
+      ['44a', 'Business miles', '10.0'],
+      ['44b', 'Commuting miles', '0'],
+      ['44c', 'Other miles', '6,200'],
+      ['45', 'Available for personal use off duty', 'Yes'],
+      ['46', 'Another vehicle for personal use', 'No'],
+      ['47', 'Written evidence', 'Mileage log'],
       ['Software', '$69.99', '$69.99'],
       ['48', 'Total other expenses, to line 27b', '$69.99'],
     ]);

@@ -1,5 +1,5 @@
 import { createNumericColumn, createTextColumn, type PacketSource, type Row, type Section } from './document';
-import { formatDollars, formatInteger, formatMoney, formatSignedMoney } from '../../format';
+import { formatDollars, formatInteger, formatMoney, formatYesNo, formatSignedMoney } from '../../format';
 import { sumBy } from '../../money';
 import { listK1s } from '../../tax/personalFacts';
 import { FORM_GROUP_LABELS, getReportingThreshold, type PayerTotal } from '../../yearEnd/form1099s';
@@ -54,7 +54,7 @@ const K1_COLUMNS = [
 
 export function createK1Section({ books, yearEstimate: { year } }: PacketSource): Section {
   const rows = listK1s(books, year).map((k1) => ({
-    cells: [k1.entityName, k1.isSelfEmploymentIncome ? 'Yes' : 'No', formatMoney(k1.ordinaryIncomeCents)],
+    cells: [k1.entityName, formatYesNo(k1.isSelfEmploymentIncome), formatMoney(k1.ordinaryIncomeCents)],
   }));
   return {
     title: 'Schedules K-1',

@@ -1,7 +1,7 @@
 // What an accountant would otherwise have to ask: elections to make, and gaps in the books.
 import type { Cell, PacketSource } from './document';
 import { getYear } from '../../dates';
-import { formatCount, formatDate, formatMiles } from '../../format';
+import { formatCount, formatDate } from '../../format';
 import { computeChecklist } from '../../yearEnd/checklist';
 
 function createNote(text: string, detail: string): Cell[] {
@@ -40,16 +40,12 @@ function noteRetiredAssets({ books, yearEstimate: { year } }: PacketSource): Cel
   );
 }
 
-function noteVehicle({ yearEstimate: { totals } }: PacketSource): Cell[] {
-  if (totals.miles === 0) return [];
-  return createNote(
-    `Schedule C, Part IV: ${formatMiles(totals.miles)} business miles`,
-    'The mileage log is the written evidence. Commuting miles, other miles and the vehicle’s date in service are not recorded.',
-  );
-}
-
 function noteOpenItems({ books, yearEstimate: { year }, payerTotals, today }: PacketSource): Cell[] {
-  const { pendingDraftCount, missingPurposeCount, missingFormCount } = computeChecklist(books, year, today);
+  const { pendingDraftCount, missingPurposeCount, missingFormCount, vehicleStatus } = computeChecklist(
+    books,
+    year,
+    today,
+  );
   const differenceCount = payerTotals.filter((total) => total.differenceCents).length;
   const notes: [count: number, singular: string, plural: string, detail: string][] = [
     [
@@ -77,13 +73,17 @@ function noteOpenItems({ books, yearEstimate: { year }, payerTotals, today }: Pa
       'Line 1 uses the books. See Income by payer.',
     ],
   ];
-  return notes.flatMap(([count, singular, plural, detail]) =>
+  const countedNotes = notes.flatMap(([count, singular, plural, detail]) =>
     count > 0 ? createNote(formatCount(count, singular, plural), detail) : [],
   );
+  if (vehicleStatus !== 'missing') return countedNotes;
+  const vehicleDetail =
+    'Ask for the vehicle’s date in service, commuting miles, other miles and personal use.';
+  return [...countedNotes, ...createNote('Schedule C, Part IV is incomplete', vehicleDetail)];
 }
 
 export function listPreparerNotes(source: PacketSource): Cell[] {
-  return [noteYearInProgress, noteBonusElection, noteRetiredAssets, noteOpenItems, noteVehicle].flatMap(
-    (listNotes) => listNotes(source),
+  return [noteYearInProgress, noteBonusElection, noteRetiredAssets, noteOpenItems].flatMap((listNotes) =>
+    listNotes(source),
   );
 }

@@ -6,6 +6,7 @@ import {
   type Section,
   type Table,
 } from './document';
+import { createVehicleTable } from './vehicleTable';
 import { formatMiles, formatMoney, joinDetails } from '../../format';
 import { getTreatmentLabel } from '../../ledger/deductions';
 import { formatMileageRate } from '../../ledger/mileage';
@@ -79,7 +80,8 @@ function createOtherExpensesTable({ totals, year }: YearEstimate): Table {
   };
 }
 
-export function createScheduleCSection({ yearEstimate }: PacketSource): Section {
+export function createScheduleCSection(source: PacketSource): Section {
+  const { yearEstimate } = source;
   const { soFar } = yearEstimate;
   const figures = listScheduleCLineFigures(yearEstimate, soFar);
   const listFigures = (afterLine: number, beforeLine: number): ScheduleCLineFigure[] =>
@@ -116,6 +118,7 @@ export function createScheduleCSection({ yearEstimate }: PacketSource): Section 
           createTotalRow('31', 'Net profit or loss', soFar.netProfitCents),
         ],
       },
+      createVehicleTable(source),
       createOtherExpensesTable(yearEstimate),
     ],
   };
