@@ -150,7 +150,10 @@ function readUnit(words: Words, number: Reading): Reading<SpokenNumber> | null {
   if (MILE_WORDS.has(word)) return createReading(addFraction(words, withUnit), 'miles');
   if (MILE_MODIFIERS.has(word) && MILE_WORDS.has(words[withUnit.end] ?? '')) return readUnit(words, withUnit);
   if (DOLLAR_WORDS.has(word)) {
-    // "55 dollars and 20" is 55.20 only when nothing follows, unlike "55 dollars and 20 stamps".
+    // "And 20" or "and a half" is part of the amount only when nothing follows, unlike "and 20 stamps".
+    const withFraction = addFraction(words, withUnit);
+    if (words[withUnit.end] === 'and' && withFraction.end === words.length)
+      return createReading(withFraction, 'dollars');
     const endsAfterAnd =
       words[withUnit.end] === 'and' && readTwoDigits(words, withUnit.end + 1)?.end === words.length;
     const centsIndex = endsAfterAnd ? withUnit.end + 1 : withUnit.end;

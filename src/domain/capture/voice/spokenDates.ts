@@ -36,6 +36,14 @@ const DAYS_AGO = Object.entries({
   'last week': 7,
 }).map(([phrase, dayCount]) => ({ words: phrase.split(' '), dayCount }));
 
+/** A bare "Christmas" or "Halloween" is absent, because it more often describes the purchase. */
+const HOLIDAYS = [
+  { words: ['christmas', 'eve'], month: 12, day: 24 },
+  { words: ['christmas', 'day'], month: 12, day: 25 },
+  { words: ['new', 'years', 'eve'], month: 12, day: 31 },
+  { words: ['new', 'years', 'day'], month: 1, day: 1 },
+];
+
 function hasWordsAt(words: Words, start: number, expectedWords: Words): boolean {
   return expectedWords.every((word, offset) => words[start + offset] === word);
 }
@@ -125,6 +133,19 @@ const readDayFirst: DateReader = (words, start, today) => {
   return selectPastDate(candidates, day.end, today);
 };
 
+/** "On New Year's Eve" is a date, and "for a New Year's Eve party" is not. */
+const readHoliday: DateReader = (words, start, today) => {
+  if (words[start - 1] !== 'on') return null;
+  const holiday = HOLIDAYS.find((candidate) => hasWordsAt(words, start, candidate.words));
+  if (!holiday) return null;
+  return resolveMonthDay(
+    words,
+    holiday.month,
+    { value: holiday.day, end: start + holiday.words.length },
+    today,
+  );
+};
+
 /** "3/15" or "3/15/26". */
 const readNumericDate: DateReader = (words, start, today) => {
   const word = words[start] ?? '';
@@ -156,7 +177,15 @@ const readWeekday: DateReader = (words, start, today) => {
   return { value: addDaysToDate(today, -dayCount), end: index + 1 };
 };
 
-const DATE_READERS = [readNamedDay, readTimeAgo, readWeekday, readMonthFirst, readDayFirst, readNumericDate];
+const DATE_READERS = [
+  readNamedDay,
+  readTimeAgo,
+  readWeekday,
+  readMonthFirst,
+  readDayFirst,
+  readHoliday,
+  readNumericDate,
+];
 
 /** Reads the date that starts at `words[start]`, with a leading "on" and a trailing "morning". */
 export function readDate(words: Words, start: number, today: IsoDate): Reading<IsoDate> | null {
