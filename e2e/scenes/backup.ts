@@ -35,7 +35,9 @@ export const SCENES: Scene[] = [
       await user.setResult('fileSharing', 'slow');
       await user.press('Back up now');
       await capture('progress');
-      await user.waitForText('Backup made');
+      await user.waitForText('Did you save the file?');
+      await capture('shared');
+      await user.press('Yes, it’s saved');
       await capture('made');
       await user.press(/^Erase this phone’s data/);
       await capture('erase');

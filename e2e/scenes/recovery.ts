@@ -22,7 +22,7 @@ export const SCENES: Scene[] = [
       await retryWithShard(user, '{"version":1,"cont');
       await capture('damaged');
       await user.press('Save a copy');
-      await user.page.getByText('Backup made').waitFor();
+      await user.press('Yes, it’s saved');
       await capture('copy-saved');
       await user.press('Open the rest');
       await capture('open-rest');

@@ -19,7 +19,7 @@ export function BackupButton({ backup, ...buttonProps }: BackupButtonProps): Rea
   );
 }
 
-/** The outcome of the last attempt. The share sheet does not report whether the user saved the file. */
+/** The outcome of the last attempt. */
 export function BackupNotice({ backup }: { backup: BackupMutation }): ReactElement | null {
   if (backup.isError) {
     const withoutImages = {
@@ -40,14 +40,27 @@ export function BackupNotice({ backup }: { backup: BackupMutation }): ReactEleme
     );
   }
   if (!backup.isSuccess) return null;
+  if (!backup.isSaved) {
+    return (
+      <Notice
+        icon="help-circle-outline"
+        title="Did you save the file?"
+        message="It protects your books only if you saved or sent it somewhere other than this phone."
+        actions={[
+          { label: 'Yes, it’s saved', onPress: backup.confirmSaved },
+          { label: 'Not yet', onPress: backup.reset },
+        ]}
+      />
+    );
+  }
   const { hasDamagedValues } = backup.data;
-  const reminder = 'Check that the file is saved somewhere other than this phone.';
+  const reminder = 'Keep the file to restore your books on any phone.';
   return (
     <Notice
       tone={hasDamagedValues ? 'accent' : 'positive'}
       icon="checkmark-circle-outline"
       title={backup.variables.includesImages ? 'Backup made' : 'Backup made, without photos'}
-      message={hasDamagedValues ? `It includes damaged data that can’t be restored. ${reminder}` : reminder}
+      message={hasDamagedValues ? `${reminder} It also holds damaged data that can’t be restored.` : reminder}
     />
   );
 }

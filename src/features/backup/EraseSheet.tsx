@@ -51,7 +51,7 @@ export function EraseSheet({
         <BackupNotice backup={backup} />
       )}
       {erase.isIdle && (
-        <BackupButton backup={backup} label={backup.isSuccess ? 'Back up again' : 'Back up first'} />
+        <BackupButton backup={backup} label={backup.isSaved ? 'Back up again' : 'Back up first'} />
       )}
       {!backup.isPending && (
         <Button

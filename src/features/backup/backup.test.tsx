@@ -63,11 +63,28 @@ describe('backing up', () => {
     const app = await openBackupScreen();
     expect(screen.getByText('1 entry and 1 receipt photo on this phone')).toBeOnTheScreen();
     await press('Back up now');
+    await press('Yes, it’s saved');
     await press('Back');
     expect(app.services.fileSharing.sharedFiles).toMatchObject([
       { name: 'Milepenny-backup-2027-01-11.zip', mimeType: 'application/zip' },
     ]);
     expect(getRowText(/Backup and restore/)).toContain('Last backup: Today');
+  });
+
+  test('a file that the user did not save records no date', async () => {
+    const app = await openBackupScreen();
+    await press('Back up now');
+    await press('Not yet');
+    expect(screen.queryByText('Backup made')).toBeNull();
+    expect(app.readPreferences().lastBackupAt).toBeNull();
+  });
+
+  test('a second backup needs its own confirmation', async () => {
+    await openBackupScreen();
+    await press('Back up now');
+    await press('Yes, it’s saved');
+    await press('Back up now');
+    expect(screen.getByText('Did you save the file?')).toBeOnTheScreen();
   });
 
   test('a failure is shown and records no date', async () => {
@@ -82,6 +99,7 @@ describe('backing up', () => {
     app.services.mediaStore.get = () => Promise.reject(new Error('EIO'));
     await press('Back up now');
     await press('Back up without photos');
+    await press('Yes, it’s saved');
     expect(screen.getByText('Backup made, without photos')).toBeOnTheScreen();
   });
 
@@ -158,6 +176,22 @@ describe('erasing', () => {
     await press(/Erase this phone’s data/);
     await press('Cancel');
     expect(app.listRecords('expenses')).toEqual([EXPENSE]);
+  });
+
+  test('a file that the user did not save records no date', async () => {
+    const app = await openBackupScreen();
+    await press('Back up now');
+    await press('Not yet');
+    expect(screen.queryByText('Backup made')).toBeNull();
+    expect(app.readPreferences().lastBackupAt).toBeNull();
+  });
+
+  test('a second backup needs its own confirmation', async () => {
+    await openBackupScreen();
+    await press('Back up now');
+    await press('Yes, it’s saved');
+    await press('Back up now');
+    expect(screen.getByText('Did you save the file?')).toBeOnTheScreen();
   });
 
   test('a failure is shown and keeps the images of the remaining records', async () => {

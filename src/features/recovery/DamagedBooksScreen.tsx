@@ -76,16 +76,12 @@ export function DamagedBooksScreen({ failure, onReload }: DamagedBooksScreenProp
       {retry.isSuccess && openRest.isIdle && backup.isIdle && (
         <Notice tone="negative" message="That part still can’t be read." />
       )}
-      <BackupButton
-        backup={backup}
-        label="Save a copy"
-        variant={backup.isSuccess ? 'secondary' : 'primary'}
-      />
+      <BackupButton backup={backup} label="Save a copy" variant={backup.isSaved ? 'secondary' : 'primary'} />
       {!backup.isPending && (
         <>
           <Button
             label="Open the rest"
-            variant={backup.isSuccess ? 'primary' : 'secondary'}
+            variant={backup.isSaved ? 'primary' : 'secondary'}
             isBusy={openRest.isPending}
             onPress={() => setIsSheetOpen(true)}
           />
