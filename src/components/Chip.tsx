@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/theme';
+import { useIsLargeText } from '@/theme/typography';
 
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -28,6 +29,7 @@ export function Chip({
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const styles = useStyles();
+  const lineCount = useIsLargeText() ? 2 : 1;
   const color = isSelected || isLink ? 'primary' : 'text';
   return (
     <Touchable
@@ -38,7 +40,7 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
+        <Text variant="captionStrong" color={color} numberOfLines={lineCount} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}

@@ -10,6 +10,9 @@ import { Icon, IconTile, type IconStyle } from './Icon';
 import { Caption, Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** A title this short is narrower than the default basis, so its value needs no line of its own. */
+const MAX_SHORT_TITLE_LENGTH = 6;
+
 export interface RowContentProps extends Partial<IconStyle> {
   title: string;
   titleVariant?: TextVariant;
@@ -40,12 +43,13 @@ export function RowContent(props: RowContentProps): ReactElement {
   } = props;
   const isLargeText = useIsLargeText();
   const lineCount = props.isSingleLine && !isLargeText ? 1 : undefined;
+  const isShortTitle = !subtitle && title.length <= MAX_SHORT_TITLE_LENGTH;
   return (
     <View style={styles.content}>
       {props.leading}
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={[styles.body, isLargeText && styles.stackedBody]}>
-        <View style={!isLargeText && styles.titles}>
+        <View style={!isLargeText && [styles.titles, isShortTitle && styles.shortTitles]}>
           <Text variant={titleVariant} color={titleColor} numberOfLines={lineCount}>
             {title}
           </Text>
@@ -147,6 +151,7 @@ const styles = StyleSheet.create({
   },
   stackedBody: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch', rowGap: SPACING.xs },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 92, minWidth: 0, gap: 1 },
+  shortTitles: { flexBasis: 'auto' },
   values: { alignItems: 'flex-end', marginLeft: 'auto', gap: 1, maxWidth: '100%' },
   stackedValues: { alignItems: 'flex-start' },
   detail: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },

@@ -57,9 +57,11 @@ export function MonthlyChart({ title, series, summary }: MonthlyChartProps): Rea
         <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
-        {series.map((item) => (
-          <LegendItem key={item.label} {...item} />
-        ))}
+        <View style={styles.legend}>
+          {series.map((item) => (
+            <LegendItem key={item.label} {...item} />
+          ))}
+        </View>
       </View>
       <View
         accessible
@@ -105,6 +107,7 @@ export function MonthlyChart({ title, series, summary }: MonthlyChartProps): Rea
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   title: { flexGrow: 1 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: SPACING.md },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   legendLabel: { flexShrink: 1 },
   swatch: { width: 9, height: 9, borderRadius: 3 },

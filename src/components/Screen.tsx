@@ -110,7 +110,13 @@ export function Screen({
           onPress={() => navigation.goBack()}
         />
       </View>
-      <Text role="heading" variant="heading" align="center" numberOfLines={2} style={styles.title}>
+      <Text
+        role="heading"
+        variant="heading"
+        align={isLargeText ? undefined : 'center'}
+        numberOfLines={2}
+        style={styles.title}
+      >
         {title}
       </Text>
       <View

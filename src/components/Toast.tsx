@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/theme';
+import { useIsLargeText } from '@/theme/typography';
 
 import type { Action } from './Button';
 import { Icon } from './Icon';
@@ -21,6 +22,7 @@ const VISIBLE_DURATION_MS = 6000;
 
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 96;
+const LARGE_TEXT_BOTTOM_OFFSET = 160;
 
 export function Toast({
   message,
@@ -30,6 +32,7 @@ export function Toast({
 }: ToastContent & { onDismiss: () => void }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomOffset = useIsLargeText() ? LARGE_TEXT_BOTTOM_OFFSET : BOTTOM_OFFSET;
   const dismiss = useEffectEvent(onDismiss);
 
   useEffect(() => {
@@ -39,7 +42,7 @@ export function Toast({
   }, [message]);
 
   return (
-    <View style={[styles.anchor, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.anchor, { bottom: insets.bottom + bottomOffset }]}>
       <Animated.View entering={FadeInDown.duration(180)} style={styles.toast}>
         <Icon
           name={isError ? 'alert-circle' : 'checkmark-circle'}

@@ -80,9 +80,9 @@ export function FieldRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   stacked: { paddingTop: SPACING.md },
-  label: { width: 100, paddingVertical: SPACING.xs },
+  label: { width: 100, paddingVertical: SPACING.md },
   topLabel: { alignSelf: 'flex-start', paddingTop: 15 },
-  wideLabel: { width: '54%', paddingVertical: SPACING.xs },
+  wideLabel: { width: '54%', paddingVertical: SPACING.md },
   control: { minHeight: FIELD_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   fill: { flex: 1 },
   message: { marginTop: -SPACING.sm, paddingBottom: SPACING.md },

@@ -6,6 +6,7 @@ import { formatShortMoney } from '@/domain/format';
 import { MAX_AMOUNT_CENTS, parseAmount } from '@/domain/money';
 import { normalizeName } from '@/domain/text';
 import { SPACING } from '@/theme/metrics';
+import { useIsLargeText } from '@/theme/typography';
 
 import { Chip } from '../Chip';
 import { Text } from '../Text';
@@ -49,6 +50,8 @@ export function TextField(props: TextFieldProps): ReactElement {
   // The chips stay after a blur, so that the layout does not shift under the tap that caused it.
   const [hasHadFocus, setHasHadFocus] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
+  const isLargeText = useIsLargeText();
+  const isRightAligned = hasWideLabel && (!isLargeText || Boolean(suffix));
   const visibleSuggestions = hasHadFocus ? filterSuggestions(suggestions, value) : [];
 
   function selectSuggestion(suggestion: string): void {
@@ -97,7 +100,11 @@ export function TextField(props: TextFieldProps): ReactElement {
           setTouched(true);
           inputProps.onBlur?.(event);
         }}
-        style={[styles.input, hasWideLabel && styles.rightAligned, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          isRightAligned && styles.rightAligned,
+          inputProps.multiline && styles.multiline,
+        ]}
       />
       {suffix ? (
         <Text aria-hidden color="textSecondary">

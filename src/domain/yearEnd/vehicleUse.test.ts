@@ -42,7 +42,7 @@ test('miles may have thousands separators', () => {
 test.each([
   [{ commutingMiles: '' }, 'Commuting miles must be a whole number from 0 to 500,000.'],
   [{ otherMiles: '6,20' }, 'Other miles must be a whole number from 0 to 500,000.'],
-  [{ placedInService: '2027-01-01' }, 'First used for work must be a date in 2026 or earlier.'],
+  [{ placedInService: '2027-01-01' }, 'First used must be a date in 2026 or earlier.'],
 ])('%j is refused', (values, message) => {
   expect(() => createVehicleUseSchema(2026).validateSync({ ...FORM_VALUES, ...values })).toThrow(message);
 });

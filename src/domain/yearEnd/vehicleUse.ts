@@ -28,7 +28,7 @@ export function hasVehicleClaim(books: Books, year: number): boolean {
 export function createVehicleUseSchema(year: number): yup.AnyObjectSchema {
   return yup.object({
     placedInService: createTextSchema((date) =>
-      getYear(date) > year ? `First used for work must be a date in ${year} or earlier.` : null,
+      getYear(date) > year ? `First used must be a date in ${year} or earlier.` : null,
     ),
     commutingMiles: createWholeNumberSchema('Commuting miles', 0, MAX_YEARLY_MILES),
     otherMiles: createWholeNumberSchema('Other miles', 0, MAX_YEARLY_MILES),

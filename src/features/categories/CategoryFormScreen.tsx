@@ -89,7 +89,7 @@ export function CategoryFormScreen(): ReactElement {
       onSubmit={saveCategory}
     >
       <ListCard>
-        <TextField name="name" label="Name" placeholder="Props and wardrobe" autoFocus={!storedCategory} />
+        <TextField name="name" label="Name" placeholder="Such as Props" autoFocus={!storedCategory} />
         <SelectField name="lineId" label="Schedule C" options={lineOptions} />
       </ListCard>
       <Footnote>

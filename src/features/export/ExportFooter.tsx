@@ -30,8 +30,7 @@ function ExportProgress({ state, onCancel }: { state: ExportState; onCancel: () 
 
 function ExportResult({ format, status }: ExportState): ReactElement {
   const formatName = format.toUpperCase();
-  if (status === 'cancelled')
-    return <Notice tone="neutral" message="Export cancelled. Nothing was shared." />;
+  if (status === 'cancelled') return <Notice tone="neutral" message="Export canceled. Nothing was shared." />;
   if (status === 'closed') {
     return (
       <Notice

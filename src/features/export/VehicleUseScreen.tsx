@@ -50,13 +50,13 @@ export function VehicleUseScreen(): ReactElement {
           <WholeNumberField
             name="commutingMiles"
             label="Commuting miles"
-            placeholder="Miles"
-            hint="Between home and a regular workplace. Enter 0 if none."
+            placeholder="Enter miles"
+            hint="Home to a regular workplace and back, or 0"
           />
           <WholeNumberField
             name="otherMiles"
             label="Other miles"
-            placeholder="Miles"
+            placeholder="Enter miles"
             hint="All other personal driving"
           />
         </ListCard>
@@ -66,7 +66,11 @@ export function VehicleUseScreen(): ReactElement {
         footnote="If you drove more than one vehicle for work, give your accountant these answers for each."
       >
         <ListCard>
-          <DateField name="placedInService" label="First used for work" />
+          <DateField
+            name="placedInService"
+            label="First used"
+            hint="The day you first drove it for this business"
+          />
           <SwitchField name="isAvailableOffDuty" label="I can use it outside work hours" />
           <SwitchField
             name="hasAnotherVehicle"

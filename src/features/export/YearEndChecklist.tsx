@@ -67,7 +67,7 @@ function useChecklistItems(year: number): ChecklistItem[] {
       isDone: vehicleStatus === 'answered',
       doneTitle: 'Vehicle details added',
       title: 'Add your vehicle details',
-      subtitle: 'Schedule C asks for your personal miles',
+      subtitle: 'Schedule C asks for them',
       onPress: () => navigate('VehicleUse'),
     });
   }

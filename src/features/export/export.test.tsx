@@ -37,7 +37,7 @@ test('an export that is cancelled or left opens no share sheet', async () => {
   await press('Share PDF');
   expect(screen.getByRole('progressbar', { name: 'Preparing your PDF' })).toBeOnTheScreen();
   await press('Cancel');
-  expect(screen.getByText('Export cancelled. Nothing was shared.')).toBeOnTheScreen();
+  expect(screen.getByText('Export canceled. Nothing was shared.')).toBeOnTheScreen();
 
   await press('Share PDF');
   await press('Back');

@@ -25,7 +25,7 @@ const NOTICES: Record<BillingResult['type'], Record<BillingOutcome, NoticeConten
     active: ACTIVE_NOTICE,
     notSaved: NOT_SAVED_NOTICE,
     noPlan: { title: 'Your plan isn’t active yet', message: 'Tap Restore in a few minutes to check again.' },
-    cancelled: { tone: 'neutral', message: 'Purchase cancelled. You haven’t been charged.' },
+    cancelled: { tone: 'neutral', message: 'Purchase canceled. You haven’t been charged.' },
     failed: {
       tone: 'negative',
       title: 'The purchase didn’t go through',
@@ -42,7 +42,7 @@ const NOTICES: Record<BillingResult['type'], Record<BillingOutcome, NoticeConten
     active: ACTIVE_NOTICE,
     notSaved: NOT_SAVED_NOTICE,
     noPlan: { title: 'No subscription found', message: 'There is no active Plus plan to restore.' },
-    cancelled: { tone: 'neutral', message: 'Restore cancelled. Your plan is unchanged.' },
+    cancelled: { tone: 'neutral', message: 'Restore canceled. Your plan is unchanged.' },
     failed: {
       tone: 'negative',
       title: 'Couldn’t check your subscription',

@@ -75,7 +75,7 @@ export function PaywallScreen(): ReactElement {
         onPress={() => sendRequest({ type: 'purchase', plan })}
       />
       <Caption align="center">
-        {formatMoney(PLAN_PRICES[plan])} {PLAN_PERIODS[plan]}. Renews until cancelled.
+        {formatMoney(PLAN_PRICES[plan])} {PLAN_PERIODS[plan]}. Renews until canceled.
       </Caption>
     </>
   );

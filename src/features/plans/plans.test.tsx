@@ -57,7 +57,7 @@ describe('the Paywall', () => {
   test('each unsuccessful request is explained and grants nothing', async () => {
     const app = await openPaywallFromDrafts();
     for (const [result, button, expectedText] of [
-      ['cancelled', 'Continue with Yearly', 'Purchase cancelled. You haven’t been charged.'],
+      ['cancelled', 'Continue with Yearly', 'Purchase canceled. You haven’t been charged.'],
       ['failed', 'Continue with Yearly', 'The purchase didn’t go through'],
       ['unavailable', 'Continue with Yearly', 'Purchases aren’t available'],
       ['success', 'Restore', 'No subscription found'],

@@ -50,7 +50,7 @@ export function KeywordRuleFormScreen(): ReactElement {
         <TextField
           name="keyword"
           label="Words"
-          placeholder="A merchant or a word"
+          placeholder="Name or word"
           suggestions={listRecentPayees(expenses)}
           autoFocus={!storedRule}
         />
