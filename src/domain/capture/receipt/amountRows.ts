@@ -53,14 +53,14 @@ const ROLE_PATTERNS: readonly (readonly [Role, RegExp])[] = [
     /^(total|add|added|server|driver|dasher|auto)?tips?(amount|amt|added|total|included)?$|gratuit|^(auto)?grat$/,
   ],
   ['tax', /tax(?!i)|^(vat|gst|hst|tx|txtl)$/],
-  ['cash', /tender|^cash(tend|paid|payment|received|amount|usd)?$/],
   [
-    'total',
-    /t[oa]ta[li]|^.?otal|^t.tal|^to.al|^tot.?l|^tota?$|^ttl$|(amount|amt|balance|bal|payment|cash)due/,
+    'cash',
+    /^(cash|amount|amt|total)?tender(ed)?(cash|amount|amt)?$|^cash(tend|paid|payment|received|amount|usd)?$/,
   ],
+  ['total', /t[oa]ta[li]|^.?otal|^t.tal|^to.al|^tot.?l|^tota?$|^ttl$|(amount|amt|ance|bal|payment|cash)due/],
   [
     'total',
-    /^(due|bal|balance|pleasepay|youpay|topay|youowe)$|(amount|amt)(charged|paid|refunded)|refundamount/,
+    /^x*(due|bal|balance|pleasepay|youpay|topay|youowe)$|(amount|amt)(charged|paid|refunded)|refundamount/,
   ],
   ['fee', /(?<!of)fee|surcharge|s(ervi|v)ce?ch|shipping|delivery|donation|rounding|roundup|mandate/],
   [
@@ -68,8 +68,12 @@ const ROLE_PATTERNS: readonly (readonly [Role, RegExp])[] = [
     /visa|mastercard|amex|americanexpress|discover|credit|debit|payment|paid|(apple|google)pay|paypal/,
   ],
   ['payment', /^(x*mc|x{4,}|atm|card|charged?|amount|amt|purchase|(fuel)?sale|fare|refund)(usd|x*)$/],
+  ['payment', /^(charge|transaction|sale|purchase|auth[a-z]*|approved)(amount|amt)(usd)?$/],
   ['payment', /^(dinein|eatin|takeout|carryout|togo|drivethru)$/],
 ];
+
+/** A tax may be labelled with only a place and a rate, as in "OHIO 7.25%". */
+const TAX_RATE_PATTERN = /[a-z] ?(\d|1[01])\.\d{2,4} ?%/i;
 
 const SUGGESTION_HEADING_PATTERN = /suggest|tipguide|gratuityguide|quickguide|tipcalc|convenience|tipoptions/;
 
@@ -85,7 +89,8 @@ function extractLabel(text: string): string {
 
 function classifyLabel(text: string): Role {
   const label = extractLabel(text);
-  const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0] ?? 'item';
+  const defaultRole = TAX_RATE_PATTERN.test(text) ? 'tax' : 'item';
+  const role = ROLE_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0] ?? defaultRole;
   const isSuggestedTotal = role === 'total' && /%|tip.*\d.*total/i.test(text) && !/tax|incl/.test(label);
   return isSuggestedTotal || SUGGESTION_HEADING_PATTERN.test(label) ? 'informational' : role;
 }

@@ -54,6 +54,23 @@ describe('the total', () => {
       ['Tax|20.00', 'Total|20.00', 'Cash|1.65', 'Change|21.65'],
       2165,
     ],
+    [
+      'is the largest amount when it lines up with the tax',
+      ['Rope|18.00', '|1.44', 'Tax|19.44', 'Total'],
+      1944,
+    ],
+    ['is not the tax when no other amount was read', ['Rope', 'Tax|1.44', 'Total'], null],
+    ['is a subtotal that includes the tax', ['Subtotal|20.00', 'Tax|1.65', 'Subtotal|21.65'], 2165],
+    ['includes a tax named only by its rate', ['Subtotal|20.00', 'OHIO 7.25%|1.45', 'Total'], 2145],
+    [
+      'is the amount charged after a discount',
+      ['Total sale|80.00', 'Discount|4.00-', 'Charge amount|76.00'],
+      7600,
+    ],
+    ['may have a misread "amount" in its label', ['Rope|18.00', 'ANOUNT DUE|19.44'], 1944],
+    ['may have a misread "balance" in its label', ['Rope|18.00', '3 8AI ANCE DUE|19.44'], 1944],
+    ['may have an asterisk read as a letter', ['Rope|18.00', '**x BALANCE|19.44'], 1944],
+    ['is not an item named tender', ['PORK TENDERLOIN|8.99', 'Rice|12.00'], null],
     ['has its lookalike letters repaired', ['T0TA1|1O.5O'], 1050],
     ['has a dollar sign read as 8 repaired', ['Subtotal|43.00', 'Tax|3.66', 'Total|846.66'], 4666],
     ['may lose its decimal point', ['Total|12 50'], 1250],
@@ -100,6 +117,9 @@ describe('the date', () => {
     ['30.12.2026', '2026-12-30'],
     ['December 30th, 2026', '2026-12-30'],
     ['DEC.30′26', '2026-12-30'],
+    ['Dec302610:54AM', '2026-12-30'],
+    ['12*30/2026', '2026-12-30'],
+    ['Ref 4-12-3-26-0087', null],
     ['090ct26', '2026-10-09'],
     ['l2/3O/26', '2026-12-30'],
     ['Dec 30', '2026-12-30'],
@@ -141,6 +161,57 @@ describe('the merchant', () => {
     [['12 Main St', 'Starbucks beans|14.00'], null],
   ])('of %j is %s', (rows, expectedName) => {
     expect(parseRows(...rows, 'Total|14.00').merchant).toBe(expectedName);
+  });
+});
+
+describe('the merchant in a cluttered header', () => {
+  const ADDRESS = ['12 Main St', 'Fresno, CA 93650'];
+
+  test.each([
+    [
+      'follows a long survey invitation',
+      [...Array(11).fill('Rules apply to each entry made'), 'MARLOW', ...ADDRESS],
+    ],
+    ['follows the date', ['01/08/27 10:15 AM', 'MARLOW', ...ADDRESS]],
+    ['is the row nearest the address', ['ZONE B', '1', '2', '3', '4', 'MARLOW', ...ADDRESS]],
+    ['is not a request to follow', ['MARLOW', 'Follow us on Facebook']],
+    ['is not an instruction on the folder', ['Place Card Here', 'MARLOW', ...ADDRESS]],
+    ['is not a street named like a business', ['MARLOW', '40 EAST MARKET']],
+    ['has its city removed', ['MARLOW - FRESNO, CA', '12 Main St']],
+    ['has a digit read as a letter', ['WELC0NE TO MARL0W']],
+    ['is the row that the web address repeats', ['ZONE B', 'MARLOW', ...ADDRESS, 'www.marlow.com']],
+    ['is not the provider of an email address', ['MARLOW', ...ADDRESS, 'info@comcast.net']],
+    ['is not a delivery service', ['MARLOW', ...ADDRESS, 'Order at grubhub.com']],
+    ['is not the rest of a farewell', ['MARLOW', 'Soup|4.00', 'Thank you for visiting our shop']],
+  ])('%s', (_rule, rows) => {
+    expect(parseRows(...rows, 'Total|14.00').merchant).toBe('Marlow');
+  });
+
+  test.each([
+    ['a field', 'Name: ALEX'],
+    ['a table number', '0412 Table18'],
+    ['a column heading', 'Description|Cost'],
+    ['a manager', 'STORE MANAGER ALEX RIVERA'],
+  ])('is not %s', (_kind, row) => {
+    expect(parseRows(row, 'Total|14.00').merchant).toBeNull();
+  });
+});
+
+describe('the merchant under a misread logo', () => {
+  test.each([
+    ['is the plain text below it', ['Pellagrino', 'Pellegrino', 'Total|14.00'], 'Pellegrino'],
+    ['is a well-known name that differs by one letter', ['arbor Freight', 'Total|14.00'], 'Harbor Freight'],
+    ['is not a short name that differs by one letter', ["BENNY'S", 'Total|14.00'], "Benny's"],
+    ['is the owner of the slogan', ['How doers', 'get more done.', 'Total|14.00'], 'Home Depot'],
+    ['is the owner of the web address', ['LOWF', 'Total|14.00', 'www.lowes.com/survey'], "Lowe's"],
+    [
+      'is the name below a farewell',
+      ['WRLO', 'Total|14.00', 'THANK YOU FOR SHOPPING AT', 'MARLOW'],
+      'Marlow',
+    ],
+    ['is a well-known name in the footer', ['Total|14.00', 'Download the AutoZone app'], 'AutoZone'],
+  ])('%s', (_rule, rows, expectedName) => {
+    expect(parseRows(...rows).merchant).toBe(expectedName);
   });
 });
 

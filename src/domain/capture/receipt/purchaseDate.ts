@@ -28,6 +28,8 @@ const DATE_FORMATS = (
       String.raw`${MONTH_NAME}[ /-]?${DAY}(?:st|nd|rd|th)?(?:[ ,.'"/-]{1,3}|(?=20\d\d))${YEAR}`,
       ['month', 'day', 'year'],
     ],
+    // "Mar18'26 10:54" without its apostrophe.
+    [String.raw`${MONTH_NAME} ?(\d\d)(\d\d) ?(?=${TIME})`, ['month', 'day', 'year']],
     [String.raw`(?<!\d)${DAY}[ /-]?${MONTH_NAME}[ ,'/-]{0,2}${YEAR}`, ['day', 'month', 'year']],
     [String.raw`(?<![a-z])${MONTH_NAME} ?${DAY}(?![\d.])`, ['month', 'day']],
     [String.raw`(?<![\d/])${MONTH}/${DAY},? (?=${TIME})`, ['month', 'day']],
@@ -35,6 +37,9 @@ const DATE_FORMATS = (
 ).map(([source, fields]) => ({ pattern: new RegExp(source, 'gi'), fields }));
 
 const TIME_PATTERN = new RegExp(TIME);
+
+/** A reference number such as 1-01-4-18-0112 has more groups than a date. */
+const REFERENCE_NUMBER_PATTERN = /(?<!\d)\d+(?:-\d+){3,}(?![\d:])/g;
 
 const OTHER_DATE_PATTERN =
   /expir|expected|\bvalid|\b(exp|thru|through|until|before|ends|since|due)( ?(on|by|date))?\W*$|redeem|(return|deliver)\w* ?(date|by)|est\w*\W*deliver|\b(next|last) ?(visit|service)|birth|warranty|\borig\w*\W*(purchase|date|sale|rec)/i;
@@ -48,6 +53,7 @@ function repairCharacters(text: string): string {
       date.replace(/o/gi, '0').replace(/[Il]/g, '1'),
     )
     .replace(/(?<=\d\/\d\d)[17](?=20\d\d)/, '/')
+    .replace(/(?<=\b\d\d)[*'|\\](?=\d\d\/20\d\d)/, '/')
     .replace(/0ct/gi, 'Oct')
     .replace(/n0v/gi, 'Nov')
     .replace(/ju[1i](?=y| ?\d\d)/gi, 'Jul')
@@ -83,7 +89,7 @@ function scoreLabel(label: string, hasTime: boolean): number {
 }
 
 function listCandidates(row: Row, previousRow: Row | undefined, latestDate: IsoDate): DateCandidate[] {
-  const text = repairCharacters(row.text);
+  const text = repairCharacters(row.text).replace(REFERENCE_NUMBER_PATTERN, '');
   const format = DATE_FORMATS.find(({ pattern }) => text.search(pattern) >= 0);
   if (!format) return [];
   const hasTime = TIME_PATTERN.test(text);

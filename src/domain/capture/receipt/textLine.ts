@@ -22,7 +22,7 @@ export function computeMedian(values: readonly number[]): number {
   return [...values].sort((left, right) => left - right)[Math.floor(values.length / 2)] ?? 0;
 }
 
-/** Replaces full-width and typographic punctuation with ASCII, and repairs misread spellings of "total". */
+/** Replaces full-width and typographic punctuation with ASCII, and repairs misread spellings of "total" and "amount". */
 export function normalizeText(text: string): string {
   return text
     .replace(/[\uFF01-\uFF5E]/g, (character) =>
@@ -32,6 +32,7 @@ export function normalizeText(text: string): string {
     .replace(/[−–—]/g, '-')
     .replace(/[‘’`´′″“”]/g, "'")
     .replace(/t[o0]t[a4][1|!]|t0t[a4][li]|t[o0]t4l/gi, 'TOTAL')
+    .replace(/\ba[nh][o0]unt/gi, 'AMOUNT')
     .replace(/\s+/g, ' ')
     .trim();
 }

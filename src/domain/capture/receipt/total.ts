@@ -96,7 +96,10 @@ function scoreAmounts(rows: readonly AmountRow[]): Map<Cents, number> {
   const largestCents = Math.max(...chargeRows.map((row) => row.amountCents));
   const paidAmounts = listPaidAmounts(rows);
   const sums = rows
-    .filter((row, index) => isRunningSum(rows, index) && row.role !== 'subtotal')
+    .filter(
+      (row, index) =>
+        isRunningSum(rows, index) && (row.role !== 'subtotal' || rows[index - 1]?.role === 'tax'),
+    )
     .map((row) => row.amountCents)
     .concat(computedCents ?? [])
     .filter(
@@ -183,10 +186,21 @@ function listUnprintedTotals(rows: readonly AmountRow[], totalCents: Cents): Cen
   ];
 }
 
+/** On curled paper, the total can line up with "Tax", which is then larger than every amount above it. */
+function findMislabelledTotal(rows: readonly AmountRow[]): Cents | null {
+  const taxCents = Math.max(0, ...listAmountsWithRole(rows.slice(1), 'tax'));
+  return taxCents > 0 && rows.every((row) => row.amountCents <= taxCents) ? taxCents : null;
+}
+
 /** For a total that is unreadable, or left blank for a tip. A photo that is cropped above it has none. */
 function inferBlankTotal(rows: readonly Row[], amountRows: readonly AmountRow[]): Cents | null {
   if (!hasTotalLabel(rows)) return null;
-  return computeTotal(amountRows) ?? listAmountsWithRole(amountRows, 'subtotal').pop() ?? null;
+  return (
+    findMislabelledTotal(amountRows) ??
+    computeTotal(amountRows) ??
+    listAmountsWithRole(amountRows, 'subtotal').pop() ??
+    null
+  );
 }
 
 export function findTotal(rows: readonly Row[]): TotalReading {
