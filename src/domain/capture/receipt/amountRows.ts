@@ -81,7 +81,7 @@ const SUGGESTION_HEADING_PATTERN = /suggest|tipguide|gratuityguide|quickguide|ti
 function extractLabel(text: string): string {
   const segments = text
     .replace(/total ?\+/i, 'total plus')
-    .split(/\d[.,]\d\d(?!\d|[^ ]*%| %)/)
+    .split(/[\d ][.,]\d\d(?!\d|[^ ]*%| %)/)
     .slice(0, -1);
   const labels = segments.map(extractLetters).filter((letters) => letters.length >= 3);
   return labels.pop() ?? extractLetters(text);

@@ -8,6 +8,7 @@ import {
   hasGreeting,
   hasSloganWord,
   isContactDetail,
+  isGenericName,
   isPossibleName,
   isTransactionDetail,
 } from './nameText';
@@ -21,6 +22,7 @@ const MAX_HEADER_ROW_COUNT = 20;
 /** A name, its second row and a slogan fit between the name and its address. */
 const MAX_CONTACT_DISTANCE = 3;
 
+/** In median text heights. Larger type adds no evidence. */
 const MAX_SIZE = 2;
 
 /** A shorter name occurs inside a web address by chance. */
@@ -32,9 +34,11 @@ const EVIDENCE_WEIGHTS = {
   mention: 2.5,
   businessType: 1,
   possessive: 0.5,
+  storeNumber: 1,
   greeting: 1,
   sloganWord: -1.5,
   lowerCase: -1,
+  genericName: -2,
   belowDetails: -2.5,
   perEarlierCandidate: -0.4,
   perDistantRow: -0.8,
@@ -72,17 +76,25 @@ function findDetailIndex(headerRows: readonly Row[], isDetail: (text: string) =>
   return index < 0 ? null : index;
 }
 
+/** A name may share its row with an address or a time, which is then a line of its own. */
+function readName({ text, lines }: Row): string | undefined {
+  const hasDetail = lines
+    .slice(1)
+    .some((line) => isContactDetail(line.text) || isTransactionDetail(line.text));
+  return (hasDetail ? [lines[0]!.text] : [text, lines[0]!.text]).map(cleanName).find(isPossibleName);
+}
+
 function listCandidates(rows: readonly Row[], mentions: readonly MentionedName[]): NameCandidate[] {
   const medianHeight = computeMedian(rows.flatMap((row) => row.lines.map((line) => line.height)));
-  return listHeaderRows(rows).flatMap(({ text, lines }, rowIndex) => {
-    const name = [text, lines[0]!.text].map(cleanName).find(isPossibleName);
+  return listHeaderRows(rows).flatMap((row, rowIndex) => {
+    const name = readName(row);
     if (!name) return [];
     const key = createSpellingKey(name);
     return {
       name,
       key,
       rowIndex,
-      size: Math.max(...lines.map((line) => line.height)) / medianHeight,
+      size: Math.max(...row.lines.map((line) => line.height)) / medianHeight,
       isKnownMerchant: findKnownMerchant(name) !== null,
       isMentioned: mentions.some((mention) => mention.rowIndex !== rowIndex && isSameName(key, mention.name)),
     };
@@ -109,7 +121,9 @@ function scoreText(
     (isMentioned ? EVIDENCE_WEIGHTS.mention : 0) +
     (hasBusinessType(name) ? EVIDENCE_WEIGHTS.businessType : 0) +
     (/\w's/i.test(name) ? EVIDENCE_WEIGHTS.possessive : 0) +
+    (/# ?\d/.test(rows[rowIndex]!.text) ? EVIDENCE_WEIGHTS.storeNumber : 0) +
     (/^[a-z ]+$/.test(name) ? EVIDENCE_WEIGHTS.lowerCase : 0) +
+    (isGenericName(name) ? EVIDENCE_WEIGHTS.genericName : 0) +
     (isGreeted ? EVIDENCE_WEIGHTS.greeting : 0) +
     (hasSloganWord(name) ? EVIDENCE_WEIGHTS.sloganWord : 0)
   );

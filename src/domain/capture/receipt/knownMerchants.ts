@@ -34,7 +34,8 @@ export function findKnownMerchant(text: string): Merchant | null {
   const merchant = findMerchant(text);
   if (merchant) return merchant;
   const textKey = createSpellingKey(text);
-  const match = getSpellings().find(({ key }) => isMisspelling(textKey, key));
+  // Without its final "s", a name such as Thorntons is a town or a person.
+  const match = getSpellings().find(({ key }) => isMisspelling(textKey, key) && key !== `${textKey}s`);
   return match ? findMerchant(match.spelling) : null;
 }
 

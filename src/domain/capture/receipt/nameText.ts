@@ -7,7 +7,7 @@ const GREETING_PATTERN =
   /^\W*(we[li1]c[o0][mnh]e ?(back ?)?t[o0]|(your ?)?receipt ?from|thank(s| ?y[o0]u) ?f[o0]r ?(choosing|visiting|(shopping|dining|eating|riding|parking|staying|stopping) ?(at|with)?))\W*/i;
 
 const NAME_SUFFIX_PATTERN =
-  / ?((?<!^the.*)store ?#? ?\d.*|\b(unit|no\.?) ?#? ?\d.*|#.*|(\b(tel|ph|phone)\W*)?\(?\d{3}\)?[ .-]?\d{3}[ .-]\d{4}.*| \d{3,}| is your .*|- ?[a-z ]+, ?[a-z]{2})$/i;
+  / ?((?<!^the.*)store ?#? ?\d.*|\b(unit|no\.?) ?#? ?\d.*|#.*|(\b(tel|ph|phone)\W*)?\(?\d{3}\)?[ .-]?\d{3}[ .-]\d{4}.*|(?<![, ][a-z]{2})[ -]\d{3,}| is your .*|- ?[a-z ]+, ?[a-z]{2})$/i;
 
 const ADDRESS_PATTERNS = [
   /^\d{1,6}[a-z-]? ?.*(\b(str?|rd|dr|ln|ct|pl|way)\b|street|ave(nue|\b)|road\b|blvd|boulevard|drive|lane|hwy|highway|pkwy|parkway|plaza|broadway|route|suite)/i,
@@ -15,7 +15,7 @@ const ADDRESS_PATTERNS = [
   /[a-z][,. ] ?[a-z]{2}[,.]? ?\d{5}|[A-Za-z], ?[A-Z]{2}\.?$|[A-Z]{2}\d{5}|^p\.? ?o\.? ?box/,
 ];
 const PHONE_PATTERN = /^((tel|ph)[a-z]*)?\W*(1-)?\d{3}\W{1,3}\d{3}\W{1,3}\d{4}/i;
-const WEBSITE_PATTERN = /(?:www\.?)?([a-z0-9-]{3,})\.(?:co[mn]|net|org)(?![a-z])/i;
+const WEBSITE_PATTERN = /(?:www\.?)?([a-z0-9-]{3,})\.(?:co[mn]|net|org|biz|us)(?![a-z])/i;
 
 /** These match the letters alone. */
 const BOILERPLATE_PATTERNS = [
@@ -25,6 +25,8 @@ const BOILERPLATE_PATTERNS = [
   /(customer|merchant|guest|store)copy|survey|feedback|chancetowin|sweepstakes|purchasecapture|sequencenumber|ma?nager|cardhere/,
   /^(dinein|takeout|togo|carryout|forhere|drivethru|open(hours|daily)|operatedby)/,
   /^(follow|like|find|visit|join|tell|call)us|facebook.*instagram|instagram.*facebook/,
+  // Labels of numbers, as in "Terminal #2".
+  /^(reg|lane|stall|seat|term(inal)?|auth|ref|inv|batch|member|acct|account|merchant|trans(action)?)(id)?$/,
   // Column headings.
   /^(qty|quan(tity)?|items?|product|descr(ipt(ion)?)?|price|cost|amount|total|table|guests|server|date)+$/,
 ];
@@ -41,12 +43,15 @@ const PROSE_WORD_PATTERN = /(?<= )(?!(?:and|of|the|on|at|by|in|de|del|di|la|el)\
 const MIN_PROSE_WORD_COUNT = 2;
 
 const BUSINESS_TYPE_PATTERN =
-  /restaurant|ristorante|caf[eé]|coffee|grill|kitchen|bistro|diner|pizz|taqueria|cantina|bakery|deli\b|\bbar\b|\bpub\b|tavern|brew|steak|sushi|bbq|burger|cuisine|food|eatery|buffet|trattoria|lounge|saloon|house|mexican|italian|chinese|japanese|\bthai\b|market|grocer|hardware|supply|lumber|hotel|\binn\b|motel|suites|parking|garage|car ?wash|\bgas\b|pharmacy|\b(inc|llc|co|company)\b/i;
+  /restaurant|ristorante|caf[eé]|coffee|grill|kitchen|bistro|diner|pizz|taqueria|cantina|bakery|deli\b|\bbar\b|\bpub\b|tavern|brew|steak|sushi|bbq|burger|cuisine|food|eatery|buffet|trattoria|lounge|saloon|house|mexican|italian|chinese|japanese|\bthai\b|market|grocer|\bshops?\b|hardware|supply|lumber|hotel|\binn\b|motel|suites|parking|garage|car ?wash|\bgas\b|pharmacy|\b(inc|llc|co|company)\b/i;
+
+/** Matches the letters alone. */
+const GENERIC_NAME_PATTERN = /^(restaurants?|cafe|market|foods?|wholesale|stores?|inc|llc)+$/;
 
 /** Replaces a 0 or a 1 inside a word with the letter that it resembles. */
 function repairLetters(text: string): string {
   return text
-    .replace(/(?<=[A-Z]{2})0(?!\d)|(?<=[A-Z])0(?=[A-Z])/g, 'O')
+    .replace(/(?<=[A-Z]{2})0(?!\d)|(?<=[A-Z])0(?=[A-Z])|\b0(?=[A-Za-z]{2})/g, 'O')
     .replace(/(?<=[a-z])0(?!\d)|(?<=[A-Z])0(?=[a-z])/g, 'o')
     .replace(/(?<=[A-Za-z])1(?=[a-z])|(?<=l)1(?!\d)/g, 'l');
 }
@@ -68,6 +73,11 @@ export function hasGreeting(text: string): boolean {
 
 export function hasBusinessType(text: string): boolean {
   return BUSINESS_TYPE_PATTERN.test(text);
+}
+
+/** True for text such as "Restaurants Inc", which can only be the end of a name. */
+export function isGenericName(name: string): boolean {
+  return GENERIC_NAME_PATTERN.test(extractLetters(name));
 }
 
 export function hasSloganWord(text: string): boolean {

@@ -23,7 +23,9 @@ const DATE_FORMATS = (
     [String.raw`(?<!\d)(20\d\d)${SEPARATOR}${MONTH}${SEPARATOR}${DAY}`, ['year', 'month', 'day']],
     [String.raw`(?<!\d)${MONTH}${SEPARATOR}${DAY}${SEPARATOR}${YEAR}`, ['month', 'day', 'year']],
     [String.raw`(?<!\d)${DAY}${SEPARATOR}${MONTH}${SEPARATOR}${YEAR}`, ['day', 'month', 'year']],
+    // These two follow a register or check number without a space.
     [String.raw`${MONTH}/${DAY}/(20\d\d|\d\d)`, ['month', 'day', 'year']],
+    [String.raw`(\d\d)-(\d\d)-(20\d\d)`, ['month', 'day', 'year']],
     [
       String.raw`${MONTH_NAME}[ /-]?${DAY}(?:st|nd|rd|th)?(?:[ ,.'"/-]{1,3}|(?=20\d\d))${YEAR}`,
       ['month', 'day', 'year'],
@@ -53,7 +55,7 @@ function repairCharacters(text: string): string {
       date.replace(/o/gi, '0').replace(/[Il]/g, '1'),
     )
     .replace(/(?<=\d\/\d\d)[17](?=20\d\d)/, '/')
-    .replace(/(?<=\b\d\d)[*'|\\](?=\d\d\/20\d\d)/, '/')
+    .replace(/(?<=\b\d\d)[17*'|\\](?=\d\d\/20\d\d)/, '/')
     .replace(/0ct/gi, 'Oct')
     .replace(/n0v/gi, 'Nov')
     .replace(/ju[1i](?=y| ?\d\d)/gi, 'Jul')

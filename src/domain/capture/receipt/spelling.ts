@@ -25,13 +25,26 @@ function computeSubstringDistance(text: string, key: string): number {
   return Math.min(...distances);
 }
 
+/** With n errors, one of n + 1 segments of `key` is intact. This is much cheaper than the distance. */
+function hasIntactSegment(text: string, key: string, maxErrorCount: number): boolean {
+  const segmentLength = Math.floor(key.length / (maxErrorCount + 1));
+  for (let index = 0; index <= maxErrorCount; index += 1) {
+    if (text.includes(key.slice(index * segmentLength, (index + 1) * segmentLength))) return true;
+  }
+  return false;
+}
+
+function includesWithErrors(text: string, key: string, maxErrorCount: number): boolean {
+  return hasIntactSegment(text, key, maxErrorCount) && computeSubstringDistance(text, key) <= maxErrorCount;
+}
+
 function getMaxErrorCount(key: string): number {
   return Math.floor(key.length / LETTERS_PER_ERROR);
 }
 
 /** True when `textKey` contains `key`, with at most one wrong letter in `LETTERS_PER_ERROR`. */
 export function includesSpelling(textKey: string, key: string): boolean {
-  return computeSubstringDistance(textKey, key) <= getMaxErrorCount(key);
+  return includesWithErrors(textKey, key, getMaxErrorCount(key));
 }
 
 /** True when all of `textKey` is `key` with the tolerance of `includesSpelling`. Never true for a short `key`. */
@@ -40,6 +53,7 @@ export function isMisspelling(textKey: string, key: string): boolean {
   return (
     maxErrorCount > 0 &&
     Math.abs(textKey.length - key.length) <= maxErrorCount &&
-    includesSpelling(textKey, key)
+    includesWithErrors(textKey, key, maxErrorCount) &&
+    includesWithErrors(key, textKey, maxErrorCount)
   );
 }
