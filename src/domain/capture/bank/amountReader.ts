@@ -1,6 +1,7 @@
 import { isBlankCell, parseAmountCell } from './amountCells';
 import { listSampleValues, type BankTable } from './bankTable';
 import type { ColumnIndexes } from './columnMapping';
+import { findRoleIndex } from './columnRoles';
 import { getCell } from './csvRecords';
 import { getDescriptionDirection, getLabelDirection } from './directions';
 import { memoizeByText } from './memoizeByText';
@@ -22,6 +23,20 @@ function findUsualSign(table: BankTable, index: number | null): number {
   return signSum < 0 ? -1 : 1;
 }
 
+/** True when the columns are signed as a card's balance changes: debits positive and credits negative. */
+export function hasNegativeCredits(table: BankTable, { debitIndex, creditIndex }: ColumnIndexes): boolean {
+  return findUsualSign(table, creditIndex) < 0 && findUsualSign(table, debitIndex) > 0;
+}
+
+/** A marketplace leaves the gross amount blank on a fee or a payout, and fills only the net amount. */
+function createSignedReader(table: BankTable, amountIndex: number): AmountReader {
+  const netIndex = findRoleIndex(table.columnNames, 'net');
+  return (cells) => {
+    const amount = readCell(getCell(cells, amountIndex));
+    return amount === 'missingAmount' ? readCell(getCell(cells, netIndex)) : amount;
+  };
+}
+
 function createDebitCreditReader(table: BankTable, { debitIndex, creditIndex }: ColumnIndexes): AmountReader {
   const debitSign = findUsualSign(table, debitIndex);
   const creditSign = findUsualSign(table, creditIndex);
@@ -40,7 +55,7 @@ function createDebitCreditReader(table: BankTable, { debitIndex, creditIndex }: 
 export function createAmountReader(table: BankTable, columns: ColumnIndexes): AmountReader {
   const { amountIndex, directionIndex, descriptionIndex } = columns;
   if (amountIndex === null) return createDebitCreditReader(table, columns);
-  if (directionIndex === null) return (cells) => readCell(getCell(cells, amountIndex));
+  if (directionIndex === null) return createSignedReader(table, amountIndex);
 
   const getDirection = memoizeByText(getLabelDirection);
   return (cells) => {

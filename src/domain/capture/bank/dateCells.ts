@@ -14,7 +14,7 @@ const TIME_SUFFIX = /(?:T|,?\s{1,4}(?:at )?)\d\d?:\d\d[^,;|\t]{0,40}$/;
 const DECORATION = /^(?:=?["']|pending\W+|(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+)|"$/gi;
 const NUMERIC_DATE = /^(\d\d?)[-/. ]+(\d\d?)[-/. ]+(\d{4}|\d\d)$/;
 const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;
-const COMPACT_DATE = /^(20\d\d)(\d\d)(\d\d)(?:\d{6})?$/;
+const COMPACT_DATE = /^(20\d\d)(\d\d)(\d\d)(?:\d{6}(?:\.\d+)?(?:\[.*\])?)?$/;
 const MONTH_NAME_FIRST_DATE = /^([a-z]{3,9})[-/. ]+(\d\d?)(?:st|nd|rd|th)?[-/, ]+(\d{4}|\d\d)$/i;
 const DAY_FIRST_NAMED_DATE = /^(\d\d?)(?:st|nd|rd|th)?[-/. ]*([a-z]{3,9})[-/., ]*(\d{4}|\d\d)$/i;
 const SPREADSHEET_SERIAL = /^4\d{4}(?:\.\d+)?$/;

@@ -10,7 +10,8 @@ const SIGNATURES: [BankFileErrorCode, RegExp][] = [
   ['spreadsheet', /^(PK\x03\x04|\xD0\xCF\x11\xE0)/],
   ['pdf', /^\s*%PDF/],
   ['image', /^(\x89PNG|\xFF\xD8\xFF|[^]{4}ftyp)/],
-  ['otherFormat', /^(\xEF\xBB\xBF)?\s*(OFXHEADER|!Type:|!Account|<)/i],
+  // A header such as "<Date>,<Amount>" is not markup.
+  ['otherFormat', /^(\xEF\xBB\xBF)?\s*(OFXHEADER|!Type:|!Account|<(?![^>]*>[,;\t]))/i],
 ];
 
 /** Throws a `BankFileError` for a file that is too large or has the signature of another format. */

@@ -2,10 +2,11 @@
 import { isBlankCell, isMoneyCell, parseAmountCell } from './amountCells';
 import { listSampleValues, type BankTable } from './bankTable';
 import type { ColumnIndexes } from './columnMapping';
-import { findRoleIndex, hasRole, listRoleIndexes, type ColumnRole } from './columnRoles';
+import { findRoleIndex, listRoleIndexes, type ColumnRole } from './columnRoles';
 import { getCell } from './csvRecords';
 import { isDateCell, parseDateColumnCell } from './dateCells';
 import { getLabelDirection } from './directions';
+import { isProcessorTable } from './processors';
 import { sumBy } from '../../money';
 
 type AmountIndexes = Pick<ColumnIndexes, 'amountIndex' | 'debitIndex' | 'creditIndex'>;
@@ -55,10 +56,12 @@ function areMutuallyExclusive({ sampleRows }: BankTable, leftIndex: number, righ
 }
 
 function findAmountsByContent(table: BankTable): AmountIndexes {
-  const balanceIndexes = listRoleIndexes(table.columnNames, 'balance');
+  const otherIndexes = (['balance', 'fee'] as const).flatMap((role) =>
+    listRoleIndexes(table.columnNames, role),
+  );
   const [firstIndex = null, secondIndex = null] = listColumnIndexes(table).filter((index) => {
     const values = listSampleValues(table, index);
-    return !balanceIndexes.includes(index) && values.some(isMoneyCell) && isMajority(values, isAmountCell);
+    return !otherIndexes.includes(index) && values.some(isMoneyCell) && isMajority(values, isAmountCell);
   });
   const singleColumn = { amountIndex: firstIndex, debitIndex: null, creditIndex: null };
   if (firstIndex === null || secondIndex === null) return singleColumn;
@@ -83,6 +86,14 @@ function findAmountIndexes(table: BankTable): AmountIndexes {
   const hasBothColumns = debitIndex !== null && creditIndex !== null;
   if ((hasValues(debitIndex) || hasValues(creditIndex)) && (hasBothColumns || amountIndex === null))
     return { amountIndex: null, debitIndex, creditIndex };
+  // Beside "Paid out", a column called "Amount" holds only the credits.
+  if (
+    amountIndex !== null &&
+    debitIndex !== null &&
+    hasValues(debitIndex) &&
+    areMutuallyExclusive(table, amountIndex, debitIndex)
+  )
+    return { amountIndex: null, debitIndex, creditIndex: amountIndex };
   // A named column is kept even when it is unreadable: another numeric column may be an account number.
   const namedIndex = amountIndex ?? listRoleIndexes(table.columnNames, 'amount').find(hasValues);
   if (namedIndex === undefined) return findAmountsByContent(table);
@@ -153,25 +164,24 @@ function findDescriptionIndex(table: BankTable, dateIndex: number | null): numbe
   return maxLetterCount > 0 ? letterCounts.indexOf(maxLetterCount) : null;
 }
 
-/** True for the export of a payment processor or wallet, in which positive is always money in. */
-export function isProcessorTable({ columnNames }: BankTable): boolean {
-  return (
-    (hasRole(columnNames, 'fee') && hasRole(columnNames, 'net', 'refunded')) ||
-    (hasRole(columnNames, 'sender') && hasRole(columnNames, 'recipient')) ||
-    (hasRole(columnNames, 'timeZone') && !hasRole(columnNames, 'debit'))
-  );
-}
-
 export function detectColumns(table: BankTable): ColumnIndexes {
   const dateIndex = findDateIndex(table);
   const descriptionIndex = findDescriptionIndex(table, dateIndex);
   const amountIndexes = findAmountIndexes(table);
-  const columns = { dateIndex, descriptionIndex, ...amountIndexes, directionIndex: null, feeIndex: null };
-  if (isProcessorTable(table)) return { ...columns, feeIndex: findRoleIndex(table.columnNames, 'fee') };
-
+  const isProcessor = isProcessorTable(table);
+  const feeIndex = isProcessor ? findRoleIndex(table.columnNames, 'fee') : null;
+  // A processor's type labels, such as "Charge" for a sale, do not state the account's direction.
+  const labelIndex = isProcessor
+    ? findRoleIndex(table.columnNames, 'direction')
+    : findDirectionLabelIndex(table, descriptionIndex);
   const { amountIndex } = amountIndexes;
-  const labelIndex = amountIndex === null ? null : findDirectionLabelIndex(table, descriptionIndex);
   const isUnsigned =
     amountIndex !== null && labelIndex !== null && hasUnsignedAmounts(table, amountIndex, labelIndex);
-  return isUnsigned ? { ...columns, directionIndex: labelIndex } : columns;
+  return {
+    dateIndex,
+    descriptionIndex,
+    ...amountIndexes,
+    directionIndex: isUnsigned ? labelIndex : null,
+    feeIndex,
+  };
 }

@@ -44,11 +44,19 @@ describe('layouts', () => {
     ['an unterminated quote in the last row', [HEADER, '03/20/2026,"ACME, INC,-1045.00']],
     ['a non-breaking space', [HEADER, '03/20/2026,"ACME,\u00a0INC",-1045.00']],
     ['a comment beyond the last column', [HEADER, '03/20/2026,"ACME, INC",-1045.00,ask Ana']],
+    ['column names in angle brackets', ['<Date>,<Payee>,<Amount>', '03/20/2026,"ACME, INC",-1045.00']],
+    ['OFX timestamps', [HEADER, '20260320120000.000[-5:EST],"ACME, INC",-1045.00']],
     ['carriage returns only', [`${HEADER}\r03/20/2026,"ACME, INC",-1045.00\r`]],
   ])('a file with %s is read', (_name, lines) => {
     expect(parseLines(...lines).rows).toMatchObject([
       { date: '2026-03-20', description: 'ACME, INC', amountCents: -104500 },
     ]);
+  });
+
+  test('an additional information column is part of the description', () => {
+    const file = parseLines(`${HEADER},Additional Info`, '03/20/2026,ACH DEBIT,-5.00,ACME');
+
+    expect(file.rows).toMatchObject([{ description: 'ACH DEBIT · ACME' }]);
   });
 
   test('UTF-16 is decoded', () => {
@@ -231,6 +239,7 @@ describe('refused files', () => {
     ['pdf', encodeLines('%PDF-1.7')],
     ['image', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0)],
     ['otherFormat', encodeLines('OFXHEADER:100')],
+    ['otherFormat', encodeLines('<?xml version="1.0"?>')],
     ['noRows', encodeLines('')],
     ['noRows', encodeLines(HEADER)],
     ['noTable', encodeLines('Dear Ana', 'Thanks')],

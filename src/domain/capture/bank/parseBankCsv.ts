@@ -1,13 +1,14 @@
-import { detectAccountType } from './accountType';
+import { createAccountTypeReader } from './accountType';
 import { parseAmountCell } from './amountCells';
 import { readBankTable, type BankTable } from './bankTable';
 import type { ColumnMapping } from './columnMapping';
 import { findRoleIndex } from './columnRoles';
 import { getCell } from './csvRecords';
+import { findProcessorName, isProcessorTable } from './processors';
 import { resolveMapping, type ResolvedMapping } from './resolveMapping';
 import { classifyRow, type AccountType, type BankRowKind, type Classification } from './rowKinds';
-import { createRowTextReader, findCardProcessorName, type RowText } from './rowText';
-import { readTransactions, type SkippedRow, type Transaction } from './transactions';
+import { createRowTextReader, type RowText } from './rowText';
+import { readTransactions, type SkippedRow } from './transactions';
 import type { TransferType } from './transfers';
 import type { IsoDate } from '../../dates';
 import type { Cents } from '../../money';
@@ -35,8 +36,9 @@ export interface BankRow {
 
 export interface BankFile extends ResolvedMapping {
   table: BankTable;
-  accountType: AccountType;
-  /** Set for a card processor, which is the payee of all its rows. */
+  /** True for the export of a payment processor, a marketplace or a wallet. */
+  isProcessor: boolean;
+  /** Set for a processor or a marketplace, which is the payee of all its rows. */
   processorName: string | null;
   /** True when each `amountCents` already includes its `feeCents`. */
   isNetOfFees: boolean;
@@ -44,23 +46,34 @@ export interface BankFile extends ResolvedMapping {
   skippedRows: SkippedRow[];
 }
 
-function createClassifier(accountType: AccountType): (text: RowText, amountCents: Cents) => Classification {
-  const results = new Map<string, { typeLabel: string; isMoneyIn: boolean; result: Classification }>();
-  return ({ maskedText, typeLabel }, amountCents) => {
-    const key = accountType === 'processor' && typeLabel ? typeLabel : maskedText;
-    const isMoneyIn = amountCents > 0;
-    const cached = results.get(key);
-    if (cached?.typeLabel === typeLabel && cached.isMoneyIn === isMoneyIn) return cached.result;
-    const result = classifyRow(maskedText, typeLabel, isMoneyIn, accountType);
-    results.set(key, { typeLabel, isMoneyIn, result });
-    return result;
-  };
+function hasSameLabels(left: RowText, right: RowText): boolean {
+  return (
+    left.typeLabel === right.typeLabel &&
+    left.categoryLabel === right.categoryLabel &&
+    left.accountLabel === right.accountLabel
+  );
 }
 
-/** Processors write a fee with either sign. It is a charge unless the net amount shows that it was returned. */
-function readFee({ cells, amountCents }: Transaction, feeIndex: number, netIndex: number | null): Cents {
-  const feeCents = Math.abs(parseAmountCell(getCell(cells, feeIndex)) ?? 0);
-  return parseAmountCell(getCell(cells, netIndex)) === amountCents + feeCents ? feeCents : 0 - feeCents;
+function createClassifier(
+  isProcessor: boolean,
+  getAccountType: (accountLabel: string) => AccountType,
+): (text: RowText, isMoneyIn: boolean) => Classification {
+  const results = new Map<string, { text: RowText; isMoneyIn: boolean; result: Classification }>();
+  return (text, isMoneyIn) => {
+    const { maskedText, typeLabel } = text;
+    const key = isProcessor && typeLabel ? typeLabel : maskedText;
+    const cached = results.get(key);
+    if (cached?.isMoneyIn === isMoneyIn && hasSameLabels(cached.text, text)) return cached.result;
+    const result = classifyRow(
+      maskedText,
+      typeLabel,
+      isMoneyIn,
+      getAccountType(text.accountLabel),
+      text.categoryLabel,
+    );
+    results.set(key, { text, isMoneyIn, result });
+    return result;
+  };
 }
 
 /** A plain credit is a refund when the file has a purchase from the same payee for at least as much. */
@@ -80,20 +93,15 @@ export function parseBankTable(table: BankTable, givenMapping?: ColumnMapping): 
   const { transactions, skippedRows } = readTransactions(table, mapping);
   const readText = createRowTextReader(table, mapping.descriptionIndex);
   const texts = transactions.map(({ cells, amountCents }) => readText(cells, amountCents > 0));
-  const creditTexts = texts.filter((_text, index) => transactions[index]!.amountCents > 0);
-  const accountType = detectAccountType(
-    table,
-    mapping,
-    creditTexts.map((text) => text.maskedText),
-  );
-  const classify = createClassifier(accountType);
-  const netIndex = findRoleIndex(table.columnNames, 'net');
+  const credits = texts.filter((_text, index) => transactions[index]!.amountCents > 0);
+  const isProcessor = isProcessorTable(table);
+  const classify = createClassifier(isProcessor, createAccountTypeReader(table, mapping, credits));
   const refundedIndex = findRoleIndex(table.columnNames, 'refunded');
 
   const refundCandidates: BankRow[] = [];
   const rows = transactions.map((transaction, index) => {
     const text = texts[index]!;
-    const { kind, transferType, mayBeRefund } = classify(text, transaction.amountCents);
+    const { kind, transferType, mayBeRefund } = classify(text, transaction.amountCents > 0);
     const row: BankRow = {
       lineNumber: transaction.lineNumber,
       date: transaction.date,
@@ -104,7 +112,7 @@ export function parseBankTable(table: BankTable, givenMapping?: ColumnMapping): 
       kind,
       transferType,
       isPending: transaction.isPending,
-      feeCents: mapping.feeIndex === null ? 0 : readFee(transaction, mapping.feeIndex, netIndex),
+      feeCents: transaction.feeCents,
       refundedCents:
         refundedIndex === null ? 0 : (parseAmountCell(getCell(transaction.cells, refundedIndex)) ?? 0),
     };
@@ -114,8 +122,8 @@ export function parseBankTable(table: BankTable, givenMapping?: ColumnMapping): 
   markRefunds(rows, refundCandidates);
 
   const isNetOfFees = /^net\b|^amount total$/.test(getCell(table.columnNames, mapping.amountIndex));
-  const processorName = accountType === 'processor' ? findCardProcessorName(table) : null;
-  return { table, mapping, questions, accountType, processorName, isNetOfFees, rows, skippedRows };
+  const processorName = isProcessor ? findProcessorName(table) : null;
+  return { table, mapping, questions, isProcessor, processorName, isNetOfFees, rows, skippedRows };
 }
 
 /** Detects the columns unless `mapping` is given. Throws a `BankFileError` for a file that is not a CSV table. */

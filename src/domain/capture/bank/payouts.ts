@@ -1,10 +1,9 @@
 // A processor's sales and its payouts to the bank are the same money, with other amounts and dates.
 import { createDayNumberReader, type KnownRecord, type MatchableRow } from './duplicates';
 import { isProcessorHash } from './importHash';
+import { isProcessorName } from './processors';
 
 const MAX_PAYOUT_DELAY_DAYS = 7;
-
-const PROCESSOR_NAME = /^(Stripe|Square|Shopify)$/;
 
 /**
  * Sets `match` on a bank deposit that follows an imported sale of the same processor, and on a processor's
@@ -17,7 +16,7 @@ export function markPayoutOverlaps(rows: readonly MatchableRow[], records: reado
   const names = new Set<string>();
   records.forEach((record) => {
     const isOtherSide = record.amountCents > 0 && isProcessorHash(record.importHash) !== isProcessorFile;
-    if (!isOtherSide || record.location === 'removed' || !PROCESSOR_NAME.test(record.name)) return;
+    if (!isOtherSide || record.location === 'removed' || !isProcessorName(record.name)) return;
     names.add(record.name);
     recordsByKey.set(`${record.name}/${getDayNumber(record.date)}`, record);
   });

@@ -4,8 +4,9 @@ import type { ColumnIndexes, ColumnMapping, DateOrder, MappingQuestion } from '.
 import { hasRole, listRoleIndexes } from './columnRoles';
 import { getCell } from './csvRecords';
 import { parseDateCell, removeTime } from './dateCells';
-import { detectColumns, findDirectionLabelIndex, isProcessorTable } from './detectColumns';
+import { detectColumns, findDirectionLabelIndex } from './detectColumns';
 import { getDescriptionDirection, getLabelDirection } from './directions';
+import { isProcessorTable } from './processors';
 import { isPlatformName } from './rowKinds';
 import { sumBy } from '../../money';
 import { findMerchant } from '../merchants';

@@ -68,7 +68,7 @@ function createRowCategorizer(books: ReviewBooks): (row: BankRow) => string | nu
 /** A bank row gives one review row, plus one for its fee and one for its refunded part. */
 function buildRows(file: BankFile, books: ReviewBooks): ReviewRow[] {
   const categorize = createRowCategorizer(books);
-  const isFromProcessor = file.accountType === 'processor';
+  const isFromProcessor = file.isProcessor;
   const rows: ReviewRow[] = [];
 
   function addRow(

@@ -1,10 +1,13 @@
 // Decides whether a row is an expense, income, a refund or a transfer.
 import {
   findCardChargeTransferType,
+  findLabelTransferType,
   findTransferType,
   isCardPaymentCredit,
+  PAYMENT_WORD,
   type TransferType,
 } from './transfers';
+import { findMerchant } from '../merchants';
 
 export type BankRowKind = 'expense' | 'income' | 'refund' | 'transfer';
 
@@ -17,21 +20,33 @@ export interface Classification {
   mayBeRefund: boolean;
 }
 
-const FEE = /\bfees?\b|service charge|surcharge|interest charge|finance charge/;
+const FEE = /\bfees?\b|service charge|surcharge|interest charge|advance interest|finance charge/;
 const REFUND =
-  /refund|\breturn|reversal|reversed|rebate|chargeback|dispute|credit voucher|cash ?back|reward|adjustment|dda ref|card credit/;
-const RETURNED_DEPOSIT = /deposit(?:ed item)? return|returned deposit/;
+  /refund|\br(?:fnd|trn|tn)\b|(?:\b|merchandise)return|reversal|reversed|rebate|chargeback|dispute|cash ?back|reward|adjustment|waive|dda ref|credit voucher|(?:card|fee|statement|provisional|courtesy|merchant) credit/;
+
+/** Money out that takes back a deposit or repays a customer. */
+const RETURNED_INCOME =
+  /deposit(?:ed)?(?: item| check)? (?:return|revers)|return(?:ed)? (?:of )?(?:deposit|dep\b)|charge ?back|\brefund (?:to|issued|sent)\b|customer refund/;
+/** Outranks a refund word, which is then part of the payer's name. */
+const EARNINGS = /^(?!.*refund).*(?:payroll|invoice|payout)/;
 const PERSON_TO_PERSON = /zelle|quickpay/;
-const CARD_TRANSACTION = /debit card|check ?card|\bpos\b|point of sale|\bvisa\b(?! direct| money)|purchase/;
+const CARD_TRANSACTION =
+  /debit card|check ?card|\bpos\b|point of sale|\bvisa\b(?! direct| money)|purchase(?! order)/;
 const DEPOSIT = /deposit|\bdep\b|payroll|payout|invoice|vendor|\b(?:ach|edi|ccd|ppd|wire)\b|des:|orig co/;
-const PAYMENT = /payment|pymt|\bpmt\b|auto ?pay|transfer/;
+const PAYMENT = new RegExp(
+  `${PAYMENT_WORD}\\b|^payments|\\b(?:transfer|xfer)|\\bfrom (?:share|checking|sav)|^thank you\\W*$`,
+);
+const BUSINESS_PAYMENT = /pay|pym|pmt|\b(?:inc|llc|corp)\b/;
 
 /** Businesses that pay contractors, who may also buy from them. */
 const PLATFORM =
-  /\b(?:stripe|square|shopify|etsy|ebay|upwork|fiverr|uber|raiser|lyft|doordash|dasher|grubhub|instacart|maplebear|shipt|taskrabbit|rover|airbnb|turo|gusto|patreon|substack|gumroad|wix|intuit|amazon flex|adsense|st-\w*#)/i;
+  /\b(?:stripe|square|shopify|etsy|ebay|upwork|fiverr|uber|raiser|lyft|doordash|dasher|grubhub|instacart|maplebear|shipt|taskrabbit|rover|airbnb|turo|gusto|patreon|substack|gumroad|wix|intuit|(?:amazon|amzn) (?:flex|seller)|adsense|clover|toast|melio|bill\.com|deel|honeybook|freshbooks|jobber|housecall|thumbtack|poshmark|mercari|twitch|st-\w*#)/i;
 
 const PROCESSOR_TRANSFER =
-  /payout|withdraw|transfer|(?<!direct )deposit|cash ?(?:in|out)|top.?up|add(?:ed)? (?:funds|cash|money)|funding|hold|release|reserve|conversion|authorization|bitcoin|stock|savings|credit card payment/;
+  /payout|withdraw|transfer|(?<!direct )deposit|cash ?(?:in|out)|top.?up|add(?:ed)? (?:funds|cash|money)|funding|\bhold\b|release|reserve|conversion|authorization|bitcoin|crypto|\bstocks?\b|savings|buyer credit|working capital|financing|\bloan\b/;
+
+/** A reversal of one of these is a transfer like the original. */
+const REVERSIBLE_TRANSFER = /payout|\bhold\b|deposit|withdraw/;
 
 export function isPlatformName(text: string): boolean {
   return PLATFORM.test(text);
@@ -48,51 +63,67 @@ function classifyAsTransfer(transferType: TransferType): Classification {
 /** A processor's description is the customer's or the seller's own text, so the type label decides. */
 function classifyProcessorRow(text: string, type: string, isMoneyIn: boolean): Classification {
   const label = type || (isMoneyIn ? '' : text);
-  if (REFUND.test(label) && !/payout|hold|\bfee\b/.test(label)) return classifyAs('refund');
+  if (REFUND.test(label) && !REVERSIBLE_TRANSFER.test(label) && !FEE.test(label)) return classifyAs('refund');
   if (FEE.test(label)) return classifyAs(isMoneyIn ? 'refund' : 'expense');
   if (PROCESSOR_TRANSFER.test(label)) return classifyAsTransfer('account');
+  if (!isMoneyIn && findLabelTransferType(label) === 'cardPayment') return classifyAsTransfer('cardPayment');
   return classifyAs(isMoneyIn ? 'income' : 'expense');
 }
 
-function classifyCardCharge(text: string): Classification {
-  const transferType = findCardChargeTransferType(text);
+function classifyCardCharge(text: string, type: string): Classification {
+  const transferType = findCardChargeTransferType(text, type);
   return transferType && !FEE.test(text) ? classifyAsTransfer(transferType) : classifyAs('expense');
 }
 
 /** A credit on a card is never income. */
-function classifyCardCredit(text: string, type: string): Classification {
-  if (type === 'payment' || isCardPaymentCredit(text)) return classifyAsTransfer('cardPayment');
+function classifyCardCredit(text: string, type: string, category: string): Classification {
+  const hasPaymentLabel = /^payments?$/.test(type) || findLabelTransferType(category) === 'cardPayment';
+  if (hasPaymentLabel || isCardPaymentCredit(text)) return classifyAsTransfer('cardPayment');
   const allText = `${text} ${type}`;
   // In "AT&T*BILL PAYMENT" the word belongs to a merchant's descriptor.
   const isPayment = PAYMENT.test(allText) && !REFUND.test(allText) && !/\w ?\*\w/.test(text);
   return isPayment ? classifyAsTransfer('cardPayment') : classifyAs('refund');
 }
 
-function classifyBankCredit(text: string, type: string): Classification {
+function classifyBankCredit(text: string, type: string, category: string): Classification {
   const allText = `${text} ${type}`;
+  if (EARNINGS.test(text)) return classifyAs('income');
   if (REFUND.test(allText)) return classifyAs('refund');
   if (isPlatformName(text)) return classifyAs('income');
   if (CARD_TRANSACTION.test(allText)) return classifyAs('refund');
-  return classifyAs('income', !DEPOSIT.test(text) && !/ach|wire/.test(type));
+  if (DEPOSIT.test(text) || /ach|wire|direct dep/.test(type)) return classifyAs('income');
+  // A well-known merchant that pays a contractor does so with payment wording.
+  const isStoreCredit = !BUSINESS_PAYMENT.test(allText) && findMerchant(text) !== null;
+  return isStoreCredit || category.startsWith('refund') ? classifyAs('refund') : classifyAs('income', true);
 }
 
-/** `typeLabel` is the row's type cell, or ''. */
+function normalizeText(text: string): string {
+  return text
+    .trim()
+    .toLowerCase()
+    .replace(/[_\s]{2,}|_/g, ' ');
+}
+
+/** `typeLabel` and `categoryLabel` are the row's type and category cells, or ''. */
 export function classifyRow(
   maskedText: string,
   typeLabel: string,
   isMoneyIn: boolean,
   accountType: AccountType,
+  categoryLabel = '',
 ): Classification {
-  const text = maskedText.toLowerCase();
-  const type = typeLabel.toLowerCase().replace(/_/g, ' ');
+  const text = normalizeText(maskedText);
+  const type = normalizeText(typeLabel);
+  const category = normalizeText(categoryLabel);
   if (accountType === 'processor') return classifyProcessorRow(text, type, isMoneyIn);
-  if (accountType === 'card') return isMoneyIn ? classifyCardCredit(text, type) : classifyCardCharge(text);
+  if (accountType === 'card')
+    return isMoneyIn ? classifyCardCredit(text, type, category) : classifyCardCharge(text, type);
   // The rest of such a description is the sender's memo, which may contain any word.
-  if (PERSON_TO_PERSON.test(text)) return classifyAs(isMoneyIn ? 'income' : 'expense');
+  if (PERSON_TO_PERSON.test(`${text} ${type}`)) return classifyAs(isMoneyIn ? 'income' : 'expense');
 
-  const transferType = findTransferType(text, type, isMoneyIn);
+  const transferType = findTransferType(text, type, category, isMoneyIn);
   const isPayout = transferType === 'account' && isMoneyIn && isPlatformName(text);
   if (transferType && !isPayout && !FEE.test(`${text} ${type}`)) return classifyAsTransfer(transferType);
-  if (isMoneyIn) return classifyBankCredit(text, type);
-  return classifyAs(RETURNED_DEPOSIT.test(text) && !FEE.test(text) ? 'refund' : 'expense');
+  if (isMoneyIn) return classifyBankCredit(text, type, category);
+  return classifyAs(RETURNED_INCOME.test(text) && !FEE.test(text) ? 'refund' : 'expense');
 }

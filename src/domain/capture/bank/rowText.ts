@@ -4,9 +4,10 @@ import { isBlankCell } from './amountCells';
 import type { BankTable } from './bankTable';
 import { findRoleIndex, hasRole, listRoleIndexes, type ColumnRole } from './columnRoles';
 import { getCell } from './csvRecords';
-import { isProcessorTable, isTextCell, isTextColumn } from './detectColumns';
+import { isTextCell, isTextColumn } from './detectColumns';
 import { memoizeByText } from './memoizeByText';
 import { extractPayee, maskReferenceCodes } from './payees';
+import { findProcessorName, isProcessorTable } from './processors';
 import { MAX_NAME_LENGTH } from '../../ledger/limits';
 
 export interface RowText {
@@ -16,6 +17,10 @@ export interface RowText {
   /** The bank's wording without notes and reference codes, for classification. */
   maskedText: string;
   typeLabel: string;
+  /** The bank's own category for the row, or ''. */
+  categoryLabel: string;
+  /** The name or type of the row's account, or ''. */
+  accountLabel: string;
 }
 
 type RowTextReader = (cells: readonly string[], isMoneyIn: boolean) => RowText;
@@ -54,14 +59,6 @@ function appendCells(text: string, cells: readonly string[], indexes: readonly n
   return result;
 }
 
-/** A card processor reports all of its sales on one Form 1099-K, so it is their payer. */
-export function findCardProcessorName({ columnNames, sampleRows }: BankTable): string | null {
-  if (columnNames.includes('total collected') || columnNames.includes('gross sales')) return 'Square';
-  if (columnNames.includes('payout status') && columnNames.includes('checkout')) return 'Shopify';
-  const hasStripeId = sampleRows.some((cells) => cells.some((cell) => /^(txn|ch|py|pi)_\w+$/.test(cell)));
-  return hasStripeId || columnNames.includes('reporting category') ? 'Stripe' : null;
-}
-
 /** On a payment `From` pays `To`. On a request for money, a "Charge", `To` pays `From`. */
 function createCounterpartyReader(
   table: BankTable,
@@ -83,6 +80,23 @@ function createTypeLabelReader({ columnNames }: BankTable): (cells: readonly str
   return (cells) => appendCells(getCell(cells, typeIndex).trim(), cells, otherIndexes);
 }
 
+/** A wallet without a type column shows a move to or from the bank as a payment to oneself. */
+function createProcessorTypeReader(
+  table: BankTable,
+  descriptionIndex: number | null,
+): (cells: readonly string[]) => string {
+  const { columnNames } = table;
+  if (hasRole(columnNames, 'type')) return createTypeLabelReader(table);
+  // A statement with a running balance lists every kind of row, so one of its columns names the kind.
+  if (hasRole(columnNames, 'balance')) return (cells) => cleanCell(getCell(cells, descriptionIndex));
+  const senderIndex = findRoleIndex(columnNames, 'sender');
+  const recipientIndex = findRoleIndex(columnNames, 'recipient');
+  return (cells) => {
+    const sender = getCell(cells, senderIndex);
+    return sender !== '' && sender === getCell(cells, recipientIndex) ? 'Transfer' : '';
+  };
+}
+
 function listTextIndexes(table: BankTable, roles: ColumnRole[], descriptionIndex: number | null): number[] {
   return roles
     .flatMap((role) => listRoleIndexes(table.columnNames, role))
@@ -96,19 +110,15 @@ function createPayeeExtractor(): (maskedText: string) => string {
 }
 
 function createProcessorTextReader(table: BankTable, descriptionIndex: number | null): RowTextReader {
-  const readTypeLabel = createTypeLabelReader(table);
+  const readTypeLabel = createProcessorTypeReader(table, descriptionIndex);
   const readCounterparty = createCounterpartyReader(table);
   const getPayee = createPayeeExtractor();
   const otherIndexes = listTextIndexes(table, ['description', 'memo', 'note'], descriptionIndex);
   const textIndexes = descriptionIndex === null ? otherIndexes : [descriptionIndex, ...otherIndexes];
   const idIndex = findRoleIndex(table.columnNames, 'transactionId');
-  const processorName = findCardProcessorName(table);
-  // A statement with a running balance lists every kind of row, so one of its columns names the kind.
-  const hasTypeAsDescription = hasRole(table.columnNames, 'balance') && !hasRole(table.columnNames, 'type');
+  const processorName = findProcessorName(table);
   return (cells, isMoneyIn) => {
-    const typeLabel = hasTypeAsDescription
-      ? cleanCell(getCell(cells, descriptionIndex))
-      : readTypeLabel(cells);
+    const typeLabel = readTypeLabel(cells);
     const name = readCounterparty(cells, isMoneyIn, typeLabel);
     const ownText = appendCells(name, cells, textIndexes);
     const text = collapseWhitespace(name === '' ? appendText(ownText, typeLabel) : ownText);
@@ -119,6 +129,8 @@ function createProcessorTextReader(table: BankTable, descriptionIndex: number | 
       payee: processorName ?? (name.slice(0, MAX_NAME_LENGTH) || getPayee(maskReferenceCodes(text))),
       maskedText: maskReferenceCodes(text),
       typeLabel,
+      categoryLabel: '',
+      accountLabel: '',
     };
   };
 }
@@ -130,6 +142,8 @@ function createBankTextReader(table: BankTable, descriptionIndex: number | null)
   // Credit unions put "Withdrawal" in the description and the payee in the memo.
   const detailIndexes = listTextIndexes(table, ['description', 'memo'], descriptionIndex);
   const noteIndexes = listTextIndexes(table, ['note'], descriptionIndex);
+  const categoryIndex = findRoleIndex(table.columnNames, 'category');
+  const [accountIndex = null] = listTextIndexes(table, ['account'], descriptionIndex);
   // Beside a description, a column called only "Name" is often the cardholder.
   const payeeIndex = getCell(table.columnNames, nameIndex) === 'name' ? null : nameIndex;
   return (cells) => {
@@ -143,6 +157,8 @@ function createBankTextReader(table: BankTable, descriptionIndex: number | null)
       payee: getPayee(name === '' ? maskedText : maskReferenceCodes(name)),
       maskedText,
       typeLabel,
+      categoryLabel: getCell(cells, categoryIndex),
+      accountLabel: getCell(cells, accountIndex),
     };
   };
 }

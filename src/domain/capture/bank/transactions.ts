@@ -1,12 +1,13 @@
 // Reads each record of a table as a transaction, or gives the reason why it is not one.
 import { alignCells } from './alignCells';
-import { isBlankCell, parseAmountCell } from './amountCells';
+import { isBlankCell } from './amountCells';
 import { createAmountReader, type AmountFailure } from './amountReader';
 import { scoreHeader, type BankTable } from './bankTable';
 import type { ColumnMapping } from './columnMapping';
 import { findRoleIndex, listRoleIndexes, normalizeColumnName } from './columnRoles';
 import { getCell, hasDateAndAmount, hasText, type CsvRecord } from './csvRecords';
 import { parseDateColumnCell, removeTime } from './dateCells';
+import { createFeeReader } from './feeReader';
 import { memoizeByText } from './memoizeByText';
 import type { IsoDate } from '../../dates';
 import { MAX_AMOUNT_CENTS, type Cents } from '../../money';
@@ -33,6 +34,8 @@ export interface Transaction extends CsvRecord {
   date: IsoDate;
   /** Negative for money out. */
   amountCents: Cents;
+  /** Negative when charged. */
+  feeCents: Cents;
   isPending: boolean;
 }
 
@@ -65,16 +68,19 @@ function createTransactionReader(
   mapping: ColumnMapping,
 ): (record: CsvRecord) => Transaction | SkipReason {
   const { columnNames, columnCount } = table;
-  const { dateIndex, descriptionIndex, feeIndex } = mapping;
+  const { dateIndex, descriptionIndex } = mapping;
   const postingDateIndex = listRoleIndexes(columnNames, 'date').find((index) => index !== dateIndex) ?? null;
   const statusIndex = findRoleIndex(columnNames, 'status');
   const currencyIndex = findRoleIndex(columnNames, 'currency');
   const balanceImpactIndex = findRoleIndex(columnNames, 'balanceImpact');
   const readAmount = createAmountReader(table, mapping);
+  const readFee = createFeeReader(table, mapping);
   const parseDate = memoizeByText((cell) => parseDateColumnCell(cell, mapping.dateOrder));
   const isFailed = memoizeByText((status) => FAILED_STATUS.test(status));
   const isPendingStatus = memoizeByText((status) => PENDING_STATUS.test(status));
-  const isDollars = memoizeByText((currency) => /^\s*(?:usd|us ?\$|\$|us dollars?)?\s*$/i.test(currency));
+  const isDollars = memoizeByText(
+    (currency) => isBlankCell(currency) || /^\s*(?:usd|us ?\$|us dollars?)\s*$/i.test(currency),
+  );
 
   function readDate(cells: string[]): IsoDate | null {
     const cell = getCell(cells, dateIndex);
@@ -100,8 +106,7 @@ function createTransactionReader(
     if (status !== '' && isFailed(status)) return 'failed';
     const amount = readAmount(cells);
     if (typeof amount !== 'number') return amount;
-    const feeCell = getCell(cells, feeIndex);
-    const feeCents = isBlankCell(feeCell) ? 0 : parseAmountCell(feeCell);
+    const feeCents = readFee(cells, amount);
     if (feeCents === null) return 'invalidAmount';
     if (Math.max(Math.abs(amount), Math.abs(feeCents)) > MAX_AMOUNT_CENTS) return 'amountOverLimit';
     if (amount === 0 && feeCents === 0) return 'noMoneyMoved';
@@ -110,7 +115,8 @@ function createTransactionReader(
     if (currencyIndex !== null && !isDollars(getCell(cells, currencyIndex))) return 'foreignCurrency';
     const isPending =
       status === '' ? getCell(cells, dateIndex).startsWith('PENDING') : isPendingStatus(status);
-    return { lineNumber, cells, date, amountCents: mapping.isSignReversed ? 0 - amount : amount, isPending };
+    const amountCents = mapping.isSignReversed ? 0 - amount : amount;
+    return { lineNumber, cells, date, amountCents, feeCents, isPending };
   };
 }
 

@@ -1,0 +1,71 @@
+import { parseBankCsv } from './parseBankCsv';
+
+const parseLines = (...lines) => parseBankCsv(new Uint8Array(Buffer.from(lines.join('\n'))));
+
+test('a row with only a fee is one expense', () => {
+  const file = parseLines(
+    'Date,Type,Title,Amount,Fees,Net',
+    '03/20/2026,Sale,Mug,18.00,--,18.00',
+    '03/20/2026,Fee,Listing,--,-0.20,-0.20',
+  );
+
+  expect(file.rows[1]).toMatchObject({ amountCents: -20, feeCents: 0, kind: 'expense' });
+});
+
+test('fees in several columns are the difference of the net and gross amounts', () => {
+  const file = parseLines(
+    'Date,Type,Gross amount,Fixed fee,Variable fee,Net amount',
+    '03/20/2026,Order,50.00,-0.40,-6.00,43.60',
+  );
+
+  expect(file.rows).toMatchObject([{ amountCents: 5000, feeCents: -640, kind: 'income' }]);
+});
+
+test('a payout with placeholders for its gross amount and currency is a transfer of its net amount', () => {
+  const file = parseLines(
+    'Date,Type,Gross amount,Currency,Net amount',
+    '03/20/2026,Order,50.00,USD,43.60',
+    '03/21/2026,Payout,--,--,-43.60',
+  );
+
+  expect(file.rows[1]).toMatchObject({ amountCents: -4360, kind: 'transfer' });
+});
+
+test('payouts in their own column are money out', () => {
+  const file = parseLines(
+    'Date,Type,Guest,Listing,Amount,Paid out',
+    '03/20/2026,Reservation,Ana,Loft,80,',
+    '03/21/2026,Payout,,,,80',
+  );
+
+  expect(file.rows).toMatchObject([
+    { amountCents: 8000, kind: 'income' },
+    { amountCents: -8000, kind: 'transfer' },
+  ]);
+});
+
+test('a marketplace is the payer of its sales', () => {
+  const file = parseLines(
+    'Date,Type,Description,Freelancer,Team,Amount',
+    '03/20/2026,Hourly,Week 12,Ana,Acme,400.00',
+  );
+
+  expect(file.rows).toMatchObject([{ payee: 'Upwork', kind: 'income' }]);
+});
+
+describe('a wallet with unsigned amounts', () => {
+  const HEADER = 'Direction,Created on,Source name,Source amount,Target name';
+
+  test('the direction column gives the sign', () => {
+    expect(
+      parseLines(HEADER, 'IN,2026-03-20,Acme,90.00,Ana', 'OUT,2026-03-21,Ana,20.00,Kestrel Holdings').rows,
+    ).toMatchObject([
+      { amountCents: 9000, kind: 'income', payee: 'Acme' },
+      { amountCents: -2000, kind: 'expense', payee: 'Kestrel Holdings' },
+    ]);
+  });
+
+  test('a payment to oneself is a transfer', () => {
+    expect(parseLines(HEADER, 'OUT,2026-03-21,Ana,20.00,Ana').rows).toMatchObject([{ kind: 'transfer' }]);
+  });
+});
