@@ -66,6 +66,10 @@ const EXCLUSIONS: Record<ExclusionReason, { status: RowStatus; explanation: stri
     explanation:
       'W-2 pay isn’t business income: enter it under Other income and deductions. Include this only if you were paid as a contractor.',
   },
+  benefit: {
+    status: { label: 'Benefit', icon: 'briefcase-outline' },
+    explanation: 'Social Security, unemployment and support payments aren’t business income.',
+  },
   previouslyExcluded: {
     status: { label: 'Left out before', icon: 'remove-circle-outline' },
     explanation: 'You left this out when you imported this file before.',

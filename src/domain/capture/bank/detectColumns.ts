@@ -13,6 +13,9 @@ type AmountIndexes = Pick<ColumnIndexes, 'amountIndex' | 'debitIndex' | 'creditI
 
 const MAX_LABEL_WORD_COUNT = 3;
 
+const COMMON_CATEGORY =
+  /^(?:groceries|restaurants|utilities|insurance|general merchandise|gasoline|travel|transfers|credit card payments?)(?:$|\/)/i;
+
 function listColumnIndexes(table: BankTable): number[] {
   return Array.from({ length: table.columnCount }, (_value, index) => index);
 }
@@ -162,6 +165,19 @@ function findDescriptionIndex(table: BankTable, dateIndex: number | null): numbe
   });
   const maxLetterCount = Math.max(...letterCounts);
   return maxLetterCount > 0 ? letterCounts.indexOf(maxLetterCount) : null;
+}
+
+/** Returns the column of the bank's own categories. */
+export function findCategoryIndex(table: BankTable, descriptionIndex: number | null): number | null {
+  return (
+    findRoleIndex(table.columnNames, 'category') ??
+    listColumnIndexes(table).find(
+      (index) =>
+        index !== descriptionIndex &&
+        listSampleValues(table, index).some((cell) => COMMON_CATEGORY.test(cell)),
+    ) ??
+    null
+  );
 }
 
 export function detectColumns(table: BankTable): ColumnIndexes {

@@ -6,7 +6,7 @@ function joinAlternatives(...groups: string[]): string {
 
 export const CARD_ISSUER = joinAlternatives(
   'chase|citi(?:bank|cards?)?|amex|american express|discover|capital ?one|barclay\\w*|bk of amer|bank of america',
-  'bofa|wells fargo|wf|u\\.?s\\.? bank|td bank|pnc|truist|fnbo|1st natl bk|nfcu|navy federal|elan|cardmember',
+  'bofa|wells fargo|wf bus|u\\.?s\\.? bank|td bank|pnc|truist|fnbo|1st natl bk|nfcu|navy federal|elan|cardmember',
   'synchrony\\w*|syncb|syf|comenity|bread financial|cbna|apple ?card|gs ?bank|bilt|credit one|merrick',
   'mission lane|premier bankcard|brex|divvy|capital on tap',
 );

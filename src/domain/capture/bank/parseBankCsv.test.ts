@@ -92,6 +92,15 @@ describe('layouts', () => {
     expect(listAmounts(file)).toEqual([-1000, -2000, -3000]);
   });
 
+  test('without a header, the bank’s category is found by its content', () => {
+    const file = parseLines(
+      '03/20/2026,KESTREL WORKS OF OAKLAND,Travel,-10.00',
+      '03/21/2026,LAKESIDE WEB,Loans,-20.00',
+    );
+
+    expect(file.rows.map((row) => row.kind)).toEqual(['expense', 'transfer']);
+  });
+
   test('an unreadable amount column is not replaced by an account number', () => {
     const file = parseLines('Date,Description,Account #,Amount', '03/20/2026,ACME,-41007,4.382e2');
 
@@ -163,6 +172,12 @@ describe('skipped rows', () => {
     expect(listSkips(file)).toContainEqual([4, 'otherTable']);
   });
 
+  test.each(['Insufficient Funds', 'Reversed'])('a bank’s row with the status %s is failed', (status) => {
+    expect(listSkips(parseLines(`${HEADER},Status`, `03/20/2026,ACME,-1.00,${status}`))).toEqual([
+      [2, 'failed'],
+    ]);
+  });
+
   test('an unreadable fee skips its row', () => {
     expect(listSkips(parseLines('Date,Name,Gross,Fee,Net', '03/20/2026,Ana,100.00,#REF!,97.00'))).toEqual([
       [2, 'invalidAmount'],
@@ -209,6 +224,16 @@ describe('questions', () => {
     expect(parseLines(HEADER, ...purchases, '03/21/2026,DEPOSIT,90.00').questions).toEqual([
       'isSignReversed',
     ]);
+  });
+
+  test('a type label on a few rows decides the sign', () => {
+    const file = parseLines(
+      `${HEADER},Type`,
+      '03/20/2026,STAPLES,5.00,regular',
+      '03/21/2026,KESTREL,-90.00,income',
+    );
+
+    expect(file).toMatchObject({ questions: [], rows: [{ amountCents: -500 }, { amountCents: 9000 }] });
   });
 
   test('a given mapping answers an ambiguous question', () => {

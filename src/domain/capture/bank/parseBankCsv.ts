@@ -55,14 +55,12 @@ function hasSameLabels(left: RowText, right: RowText): boolean {
 }
 
 function createClassifier(
-  isProcessor: boolean,
   getAccountType: (accountLabel: string) => AccountType,
 ): (text: RowText, isMoneyIn: boolean) => Classification {
   const results = new Map<string, { text: RowText; isMoneyIn: boolean; result: Classification }>();
   return (text, isMoneyIn) => {
     const { maskedText, typeLabel } = text;
-    const key = isProcessor && typeLabel ? typeLabel : maskedText;
-    const cached = results.get(key);
+    const cached = results.get(maskedText);
     if (cached?.isMoneyIn === isMoneyIn && hasSameLabels(cached.text, text)) return cached.result;
     const result = classifyRow(
       maskedText,
@@ -71,7 +69,7 @@ function createClassifier(
       getAccountType(text.accountLabel),
       text.categoryLabel,
     );
-    results.set(key, { text, isMoneyIn, result });
+    results.set(maskedText, { text, isMoneyIn, result });
     return result;
   };
 }
@@ -95,7 +93,7 @@ export function parseBankTable(table: BankTable, givenMapping?: ColumnMapping): 
   const texts = transactions.map(({ cells, amountCents }) => readText(cells, amountCents > 0));
   const credits = texts.filter((_text, index) => transactions[index]!.amountCents > 0);
   const isProcessor = isProcessorTable(table);
-  const classify = createClassifier(isProcessor, createAccountTypeReader(table, mapping, credits));
+  const classify = createClassifier(createAccountTypeReader(table, mapping, credits));
   const refundedIndex = findRoleIndex(table.columnNames, 'refunded');
 
   const refundCandidates: BankRow[] = [];

@@ -53,6 +53,32 @@ test('a marketplace is the payer of its sales', () => {
   expect(file.rows).toMatchObject([{ payee: 'Upwork', kind: 'income' }]);
 });
 
+describe('a wallet with a debit card and an account number', () => {
+  const HEADER = 'Date,Type,Amount,Fee,Net,Notes,Account';
+
+  test('an ACH row is classified by its text', () => {
+    const file = parseLines(
+      HEADER,
+      '03/20/2026,Direct Deposit,-90,0,-90,DISCOVER E-PAYMENT,',
+      '03/21/2026,Direct Deposit,-40,0,-40,HISCOX PREMIUM,',
+    );
+
+    expect(file.rows.map((row) => row.kind)).toEqual(['transfer', 'expense']);
+  });
+
+  test('a credit to the debit card is a refund', () => {
+    expect(parseLines(HEADER, '03/20/2026,,9,0,9,KESTREL,Visa Debit 4412').rows).toMatchObject([
+      { kind: 'refund' },
+    ]);
+  });
+});
+
+test('a sale with the status Reversed is kept, since its reversal is another row', () => {
+  expect(
+    parseLines('Date,Name,Status,Gross,Fee,Net', '03/20/2026,Ana,Reversed,9.00,0,9.00').rows,
+  ).toHaveLength(1);
+});
+
 describe('a wallet with unsigned amounts', () => {
   const HEADER = 'Direction,Created on,Source name,Source amount,Target name';
 

@@ -11,6 +11,7 @@ const PROCESSOR_COLUMN_NAMES: Record<string, string[][]> = {
   Shopify: [['payout status', 'checkout']],
   Stripe: [['reporting category']],
   Etsy: [['fees taxes', 'info']],
+  Amazon: [['settlement id', 'selling fees']],
   eBay: [['buyer username']],
   Upwork: [['freelancer', 'team']],
   Airbnb: [['guest', 'listing']],

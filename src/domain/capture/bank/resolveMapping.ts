@@ -1,7 +1,7 @@
 import { createAmountReader } from './amountReader';
 import type { BankTable } from './bankTable';
 import type { ColumnIndexes, ColumnMapping, DateOrder, MappingQuestion } from './columnMapping';
-import { hasRole, listRoleIndexes } from './columnRoles';
+import { findRoleIndex, hasRole, listRoleIndexes } from './columnRoles';
 import { getCell } from './csvRecords';
 import { parseDateCell, removeTime } from './dateCells';
 import { detectColumns, findDirectionLabelIndex } from './detectColumns';
@@ -65,7 +65,8 @@ function hasExplicitDirection(table: BankTable, columns: ColumnIndexes): boolean
 /** Each sample row whose wording implies a direction votes for the convention that its sign agrees with. */
 function inferSign(table: BankTable, columns: ColumnIndexes): Inference<boolean> {
   if (hasExplicitDirection(table, columns)) return { value: false, certainty: 'irrelevant' };
-  const labelIndex = findDirectionLabelIndex(table, columns.descriptionIndex);
+  const labelIndex =
+    findDirectionLabelIndex(table, columns.descriptionIndex) ?? findRoleIndex(table.columnNames, 'type');
   const readAmount = createAmountReader(table, columns);
 
   /** Positive for money in. A known merchant is weaker evidence than wording, since it also gives refunds. */

@@ -201,3 +201,22 @@ test('a paycheck starts unchecked, so that wages are not taxed again as business
   ];
   expect(reviewLines(lines).rows.map((row) => row.exclusionReason)).toEqual(['paycheck', null, null]);
 });
+
+test('a government benefit starts unchecked', () => {
+  expect(reviewLines(['2026-03-13,SSA TREAS 310 SOC SEC,900.00', STAPLES_LINE]).rows).toMatchObject([
+    { exclusionReason: 'benefit', isSelected: false },
+    { exclusionReason: null },
+  ]);
+});
+
+test('a marketplace’s sale overlaps its imported deposit', () => {
+  const payer = { ...DEFAULT_PAYER, name: 'Upwork' };
+  const deposit = buildIncome({ date: '2026-03-05', importHash: 'bank/36000/2026-03-05/0' });
+  const review = reviewLines(
+    ['2026-03-02,Hourly,Ana,Acme,400.00'],
+    { payers: [payer], income: [deposit] },
+    'Date,Type,Freelancer,Team,Amount',
+  );
+
+  expect(listBases(review)).toEqual(['payout']);
+});

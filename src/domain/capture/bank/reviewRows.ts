@@ -17,7 +17,7 @@ import { sumBy, type Cents } from '../../money';
 import { createCategorizer } from '../categorizer';
 
 /** A reason to start unchecked, other than a duplicate or a transfer. */
-export type ExclusionReason = 'pending' | 'interest' | 'paycheck' | 'previouslyExcluded';
+export type ExclusionReason = 'pending' | 'interest' | 'paycheck' | 'benefit' | 'previouslyExcluded';
 
 export interface ReviewRow extends MatchableRow {
   /** The row's position in `Review.rows`. */
@@ -43,6 +43,8 @@ const INTEREST_CREDIT =
 
 const PAYCHECK = /\b(?:payroll|payrll|paycheck|salary)\b/i;
 
+const BENEFIT = /\b(?:ss[ai]|va\w*) +treas|soc sec\b|unemploy|\bui (?:ben|dep|dir|pay)|child support/i;
+
 function getEntryKind({ kind, amountCents }: BankRow): MoneyEntryKind | null {
   if (kind === 'transfer') return null;
   if (kind === 'refund') return amountCents > 0 ? 'expense' : 'income';
@@ -55,6 +57,7 @@ function getExclusionReason({ isPending, kind, maskedText }: BankRow): Exclusion
   if (isPending) return 'pending';
   if (kind !== 'income') return null;
   if (INTEREST_CREDIT.test(maskedText)) return 'interest';
+  if (BENEFIT.test(maskedText)) return 'benefit';
   return PAYCHECK.test(maskedText) ? 'paycheck' : null;
 }
 

@@ -38,6 +38,10 @@ test.each([
   ['LES SCHWAB TIRE CENTER', 'expense'],
   ['PAYPAL INSTANT TRANSFER CANVA', 'expense'],
   ['BILL PAY KESTREL WORKS FROM CHECKING', 'expense'],
+  ['TRSF TO VACATION CLUB', 'account'],
+  ['Withdrawal - Branch 12', 'cash'],
+  ['Converted 50.00 USD to 46.00 EUR', 'account'],
+  ['ELMWOOD-WF APTS WEB PMTS', 'expense'],
   ['Refund issued to Ana', 'refund'],
 ])('money out of a bank account for %s is %s', (description, expected) => {
   expect(getKind(description, false, 'bank')).toBe(expected);
@@ -57,6 +61,9 @@ test.each([
   ['ADOBE INC PAYABLES', 'income'],
   ['KESTREL REWARDS INVOICE 12', 'income'],
   ['REAL TIME TRANSFER FROM KESTREL', 'income'],
+  ['LYFT *RIDE SUN 4PM', 'refund'],
+  ['STATE OF OHIO REFUND', 'tax'],
+  ['Topped up balance', 'account'],
   ['SAx4412 to CKx7720', 'account'],
   ['LAKESIDE BANK TRIAL DEPOSIT', 'account'],
   ['SHOPIFY CAPITAL FUNDING', 'loan'],
@@ -81,6 +88,7 @@ test.each([
 test.each([
   ['LAKESIDE WEB', 'Credit Card Payments', false, 'transfer'],
   ['LAKESIDE WEB', 'Transfer', false, 'transfer'],
+  ['12 ELM ST', 'Cash & ATM', false, 'transfer'],
   ['MOBILE DEPOSIT', 'Transfer', true, 'income'],
   ['KESTREL WORKS', 'Refunds/Adjustments', true, 'refund'],
 ])('%s in the bank’s category %s with isMoneyIn %s is %s', (description, category, isMoneyIn, expected) => {
@@ -90,6 +98,7 @@ test.each([
 test.each([
   ['Bank Deposit Reversal', false, 'transfer'],
   ['Credit Card Payment', false, 'transfer'],
+  ['Sent P2P', true, 'refund'],
   ['Direct Credit Card Payment', true, 'income'],
 ])('a processor’s row of type %s with isMoneyIn %s is %s', (type, isMoneyIn, expected) => {
   expect(classifyRow('', type, isMoneyIn, 'processor').kind).toBe(expected);

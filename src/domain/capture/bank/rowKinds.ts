@@ -22,7 +22,7 @@ export interface Classification {
 
 const FEE = /\bfees?\b|service charge|surcharge|interest charge|advance interest|finance charge/;
 const REFUND =
-  /refund|\br(?:fnd|trn|tn)\b|(?:\b|merchandise)return|reversal|reversed|rebate|chargeback|dispute|cash ?back|reward|adjustment|waive|dda ref|credit voucher|(?:card|fee|statement|provisional|courtesy|merchant) credit/;
+  /refund|\br(?:fnd|trn|tn|wrd)\b|(?:\b|merchandise)return|reversal|reversed|rebate|chargeback|dispute|cash ?back|reward|adjustment|waive|dda ref|credit voucher|(?:card|fee|statement|provisional|courtesy|merchant) credit/;
 
 /** Money out that takes back a deposit or repays a customer. */
 const RETURNED_INCOME =
@@ -42,8 +42,17 @@ const BUSINESS_PAYMENT = /pay|pym|pmt|\b(?:inc|llc|corp)\b/;
 const PLATFORM =
   /\b(?:stripe|square|shopify|etsy|ebay|upwork|fiverr|uber|raiser|lyft|doordash|dasher|grubhub|instacart|maplebear|shipt|taskrabbit|rover|airbnb|turo|gusto|patreon|substack|gumroad|wix|intuit|(?:amazon|amzn) (?:flex|seller)|adsense|clover|toast|melio|bill\.com|deel|honeybook|freshbooks|jobber|housecall|thumbtack|poshmark|mercari|twitch|st-\w*#)/i;
 
+/** What a platform prints on a purchase from it, and on that purchase's refund. */
+const PLATFORM_PURCHASE = /\*\s?(?:trip|ride)|\beats\b|\bdd \*|airbnb\W+hm|ebay o\*|etsy\.com/;
+
+/** A wallet with an account number also lists ACH rows, whose text is the other bank's. */
+const BANK_ROW_TYPE = /^(?:direct (?:deposit|debit)|ach\b|bill pay)/;
+
+/** Money in under one of these types is spending that came back. */
+const WALLET_SPENDING_TYPE = /^(?:sent|boost|cash card|visa debit)\b|paypal debit/;
+
 const PROCESSOR_TRANSFER =
-  /payout|withdraw|transfer|(?<!direct )deposit|cash ?(?:in|out)|top.?up|add(?:ed)? (?:funds|cash|money)|funding|\bhold\b|release|reserve|conversion|authorization|bitcoin|crypto|\bstocks?\b|savings|buyer credit|working capital|financing|\bloan\b/;
+  /payout|withdraw|transfer|deposit|cash ?(?:in|out)|top.?up|add(?:ed)? (?:funds|cash|money)|funding|\bhold\b|release|reserve|conversion|authorization|bitcoin|crypto|\bstocks?\b|savings|buyer credit|working capital|financing|\bloan\b/;
 
 /** A reversal of one of these is a transfer like the original. */
 const REVERSIBLE_TRANSFER = /payout|\bhold\b|deposit|withdraw/;
@@ -67,7 +76,8 @@ function classifyProcessorRow(text: string, type: string, isMoneyIn: boolean): C
   if (FEE.test(label)) return classifyAs(isMoneyIn ? 'refund' : 'expense');
   if (PROCESSOR_TRANSFER.test(label)) return classifyAsTransfer('account');
   if (!isMoneyIn && findLabelTransferType(label) === 'cardPayment') return classifyAsTransfer('cardPayment');
-  return classifyAs(isMoneyIn ? 'income' : 'expense');
+  if (!isMoneyIn) return classifyAs('expense');
+  return classifyAs(WALLET_SPENDING_TYPE.test(type) ? 'refund' : 'income');
 }
 
 function classifyCardCharge(text: string, type: string): Classification {
@@ -88,7 +98,7 @@ function classifyCardCredit(text: string, type: string, category: string): Class
 function classifyBankCredit(text: string, type: string, category: string): Classification {
   const allText = `${text} ${type}`;
   if (EARNINGS.test(text)) return classifyAs('income');
-  if (REFUND.test(allText)) return classifyAs('refund');
+  if (REFUND.test(allText) || PLATFORM_PURCHASE.test(text)) return classifyAs('refund');
   if (isPlatformName(text)) return classifyAs('income');
   if (CARD_TRANSACTION.test(allText)) return classifyAs('refund');
   if (DEPOSIT.test(text) || /ach|wire|direct dep/.test(type)) return classifyAs('income');
@@ -115,7 +125,8 @@ export function classifyRow(
   const text = normalizeText(maskedText);
   const type = normalizeText(typeLabel);
   const category = normalizeText(categoryLabel);
-  if (accountType === 'processor') return classifyProcessorRow(text, type, isMoneyIn);
+  if (accountType === 'processor' && !BANK_ROW_TYPE.test(type))
+    return classifyProcessorRow(text, type, isMoneyIn);
   if (accountType === 'card')
     return isMoneyIn ? classifyCardCredit(text, type, category) : classifyCardCharge(text, type);
   // The rest of such a description is the sender's memo, which may contain any word.

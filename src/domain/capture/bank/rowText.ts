@@ -4,7 +4,7 @@ import { isBlankCell } from './amountCells';
 import type { BankTable } from './bankTable';
 import { findRoleIndex, hasRole, listRoleIndexes, type ColumnRole } from './columnRoles';
 import { getCell } from './csvRecords';
-import { isTextCell, isTextColumn } from './detectColumns';
+import { findCategoryIndex, isTextCell, isTextColumn } from './detectColumns';
 import { memoizeByText } from './memoizeByText';
 import { extractPayee, maskReferenceCodes } from './payees';
 import { findProcessorName, isProcessorTable } from './processors';
@@ -80,15 +80,20 @@ function createTypeLabelReader({ columnNames }: BankTable): (cells: readonly str
   return (cells) => appendCells(getCell(cells, typeIndex).trim(), cells, otherIndexes);
 }
 
-/** A wallet without a type column shows a move to or from the bank as a payment to oneself. */
 function createProcessorTypeReader(
   table: BankTable,
   descriptionIndex: number | null,
 ): (cells: readonly string[]) => string {
   const { columnNames } = table;
-  if (hasRole(columnNames, 'type')) return createTypeLabelReader(table);
+  if (hasRole(columnNames, 'type')) {
+    const readTypeLabel = createTypeLabelReader(table);
+    // A refund to a wallet's debit card may name only that card, as its account.
+    const accountIndex = findRoleIndex(columnNames, 'account');
+    return (cells) => readTypeLabel(cells) || getCell(cells, accountIndex);
+  }
   // A statement with a running balance lists every kind of row, so one of its columns names the kind.
   if (hasRole(columnNames, 'balance')) return (cells) => cleanCell(getCell(cells, descriptionIndex));
+  // Without either, a move to or from the bank shows as a payment to oneself.
   const senderIndex = findRoleIndex(columnNames, 'sender');
   const recipientIndex = findRoleIndex(columnNames, 'recipient');
   return (cells) => {
@@ -142,7 +147,7 @@ function createBankTextReader(table: BankTable, descriptionIndex: number | null)
   // Credit unions put "Withdrawal" in the description and the payee in the memo.
   const detailIndexes = listTextIndexes(table, ['description', 'memo'], descriptionIndex);
   const noteIndexes = listTextIndexes(table, ['note'], descriptionIndex);
-  const categoryIndex = findRoleIndex(table.columnNames, 'category');
+  const categoryIndex = findCategoryIndex(table, descriptionIndex);
   const [accountIndex = null] = listTextIndexes(table, ['account'], descriptionIndex);
   // Beside a description, a column called only "Name" is often the cardholder.
   const payeeIndex = getCell(table.columnNames, nameIndex) === 'name' ? null : nameIndex;

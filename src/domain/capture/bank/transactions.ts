@@ -9,6 +9,7 @@ import { getCell, hasDateAndAmount, hasText, type CsvRecord } from './csvRecords
 import { parseDateColumnCell, removeTime } from './dateCells';
 import { createFeeReader } from './feeReader';
 import { memoizeByText } from './memoizeByText';
+import { isProcessorTable } from './processors';
 import type { IsoDate } from '../../dates';
 import { MAX_AMOUNT_CENTS, type Cents } from '../../money';
 
@@ -42,7 +43,9 @@ export interface Transaction extends CsvRecord {
 const MAX_SKIPPED_TEXT_LENGTH = 200;
 
 const FAILED_STATUS =
-  /fail|denied|declin|cancel|void|revert|reject|expired|blocked|removed|incomplete|requires.pay/i;
+  /fail|denied|declin|cancel|void|revert|reject|expired|blocked|removed|incomplete|insufficient|requires.pay/i;
+/** A processor lists the reversal as a second row, so there the original still counts. */
+const REVERSED_STATUS = /^(?:reversed|returned)$/i;
 const PENDING_STATUS = /pending|processing|uncleared|scheduled/i;
 
 // Anchored at both ends, because TOTAL WINE and NEW BALANCE are merchants.
@@ -76,7 +79,10 @@ function createTransactionReader(
   const readAmount = createAmountReader(table, mapping);
   const readFee = createFeeReader(table, mapping);
   const parseDate = memoizeByText((cell) => parseDateColumnCell(cell, mapping.dateOrder));
-  const isFailed = memoizeByText((status) => FAILED_STATUS.test(status));
+  const isProcessor = isProcessorTable(table);
+  const isFailed = memoizeByText(
+    (status) => FAILED_STATUS.test(status) || (!isProcessor && REVERSED_STATUS.test(status)),
+  );
   const isPendingStatus = memoizeByText((status) => PENDING_STATUS.test(status));
   const isDollars = memoizeByText(
     (currency) => isBlankCell(currency) || /^\s*(?:usd|us ?\$|us dollars?)\s*$/i.test(currency),

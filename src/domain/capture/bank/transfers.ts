@@ -38,7 +38,7 @@ const TAX = createPattern(
   '\\birs\\b|usataxpy|eftps|(?:u\\.?s\\.?|united states) treas|internal revenue|\\b1040.?es\\b|pay1040',
   'franchise tax|\\bftb\\b|\\bnys (?:dtf|tax)|comptroller|\\bcomp of \\w+|\\b(?!el)[a-z]{2} dor\\b|\\bits tax|indivltx',
   '(?:dept?|department|div|division)\\.? ?(?:of )?(?:rev|tax)',
-  '(?<!(?:sales|property) )\\btax ?(?:pymt|pmt|paym|ref|rfd|rfnd)|sttaxrfd|(?:estimated|est|income) tax\\b(?! (?:prep|serv|soft))',
+  '(?<!(?:sales|property) )\\btax ?(?:pymt|pmt|paym|ref|rfd|rfnd)|sttaxrfd|state ?of ?\\w+.{0,12}refund|(?:estimated|est|income) tax\\b(?! (?:prep|serv|soft))',
 );
 const TAX_REFUND = /tax ?r|treas|refund|rfn?d/;
 
@@ -53,10 +53,11 @@ const LOAN = createPattern(
 const LOAN_PAYEE = createPattern(`\\b(?:mortgage|mtge?|${LENDER})\\b`);
 const LEASE = /\blease\b/;
 
+const CASH_LABEL = /^(?:cash\W+)?atm(?:\W+cash)?(?: withdrawals?)?$/;
 const ATM_WITHDRAWAL = /\batm\W+(?:cash|with|wth|w\/?d)/;
 const CASH_WITHDRAWAL = createPattern(
   '\\batm\\b|cash (?:withdrawal|advance)|(?:teller|counter|branch|customer) withdrawal',
-  'withdrawal (?:at|made in|in branch|by cash)\\b|^withdrawal[\\W\\d]*$|\\bwithdrwl\\b',
+  'withdrawal\\W+(?:at|made in|(?:in |shared )?branch|by cash)\\b|^withdrawal[\\W\\d]*$|\\bwithdrwl\\b',
 );
 
 const WALLET = createPattern(
@@ -83,12 +84,13 @@ const OWN_ACCOUNT = createPattern(
   '\\b(?:to|from)(?: \\w+){0,2} (?:pocket|envelope|bucket)\\b|^moved? (?:to|from)\\b|\\bauto.?save',
   "(?:owner|member|partner|shareholder)'?s? (?:draw|contribution|distribution|investment|pay\\b)|capital contribution|\\bto owner\\b",
   'keep the change|save as you go|round.?ups?(?: to| transfer|$)|overdraft (?:protection|transfer|from)|\\bsweep (?:to|from|in|out)\\b',
-  '^\\w+ (?:checking|savings) x',
+  '^\\w+ (?:checking|savings) x|^converted .* to ',
   // The small deposits that verify a linked account, and their withdrawal.
-  'acct ?verify|verifybank|(?:trial|micro)\\W?(?:dep|credit|debit)|\\bauth (?:debit|crdt)',
+  'acct ?verify|verifybank|(?:trial|micro)\\W?(?:dep|cred|debit)|\\bauth (?:debit|crdt)',
 );
 
-const TRANSFER_WORD = /\b(?:e?transfer(?:s|red)?|xfer|xfr|tfr|trf|top.?up|tra?ns?fr|transf|trnsf)\b/;
+const TRANSFER_WORD =
+  /\b(?:e?transfer(?:s|red)?|xfer|xfr|tfr|trs?f|top(?:ped)?.?up|tra?ns?fr|transf|trnsf)\b/;
 const PURCHASE =
   /purchase|checkcard|\bpos\b|point of sale|payment authorized|transfer station|airport transfer/;
 const BILL_PAYMENT = /\bbill ?pay/;
@@ -124,11 +126,11 @@ export function findLabelTransferType(label: string): TransferType | null {
   return /^(?:federal|state|income|estimated) tax/.test(label) ? 'tax' : null;
 }
 
-function findDebitTransferType(text: string, type: string): TransferType | null {
+function findDebitTransferType(text: string, type: string, category: string): TransferType | null {
   if (LOAN_PAYEE.test(text)) return LEASE.test(text) ? null : 'loan';
+  if (CASH_LABEL.test(type) || CASH_LABEL.test(category)) return 'cash';
   if (PAYMENT_HINT.test(text) && CARD_PAYMENT_DEBIT.test(text)) return 'cardPayment';
-  if (CASH_WITHDRAWAL.test(text) || /^atm(?: withdrawal)?$/.test(type)) return 'cash';
-  return null;
+  return CASH_WITHDRAWAL.test(text) ? 'cash' : null;
 }
 
 /** A credit that names a card issuer is more often a card processor's settlement, which is income. */
@@ -161,7 +163,7 @@ export function findTransferType(
   if (INVESTMENT.test(text)) return 'account';
   if (PURCHASE.test(text) && !ATM_WITHDRAWAL.test(text)) return null;
   return (
-    (isMoneyIn ? findCreditTransferType(text) : findDebitTransferType(text, type)) ??
+    (isMoneyIn ? findCreditTransferType(text) : findDebitTransferType(text, type, category)) ??
     (LOAN.test(text) ? 'loan' : null) ??
     findLabelTransferType(type) ??
     findLabelTransferType(category) ??
