@@ -58,7 +58,8 @@ function extractName(text: string): string {
   const endIndex = text.search(NAME_END);
   // A code that starts with letters leaves them in front of the mask.
   const name = endIndex > 0 ? text.slice(0, text.charAt(endIndex) === MASK ? endIndex + 1 : endIndex) : text;
-  const trimmedName = name.replace(/ (?:[A-Z]{1,4}|[Xx]+|[A-Z]+-\w*)#$|#/g, '').replace(/[\s,:.-]+$/, '');
+  const unmaskedName = name.includes(MASK) ? name.replace(/ (?:[A-Z]{1,4}|[Xx]+|[A-Z]+-\w*)#$|#/g, '') : name;
+  const trimmedName = unmaskedName.replace(/[\s,:.-]+$/, '');
   const mayEndInLocation = endIndex <= 0 || /^(?: - |·)/.test(text.slice(endIndex));
   return convertToTitleCase(mayEndInLocation ? removeLocation(trimmedName) : trimmedName);
 }
@@ -80,7 +81,7 @@ function removeMasks(maskedText: string): string {
 export function extractPayee(maskedText: string): string {
   const personName = findCapture(LABELLED_NAME, maskedText) ?? findCapture(PERSON_TO_PERSON, maskedText);
   if (personName) return extractName(personName);
-  if (ANONYMOUS_DEPOSIT.test(maskedText)) return 'Deposit';
+  if (maskedText.toLowerCase().includes('deposit') && ANONYMOUS_DEPOSIT.test(maskedText)) return 'Deposit';
   const text = findCapture(ACH_ORIGINATOR, maskedText) ?? removePrefix(maskedText);
   const merchant = findMerchant(text);
   if (merchant) return merchant.name;

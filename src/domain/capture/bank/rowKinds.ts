@@ -108,10 +108,8 @@ function classifyBankCredit(text: string, type: string, category: string): Class
 }
 
 function normalizeText(text: string): string {
-  return text
-    .trim()
-    .toLowerCase()
-    .replace(/[_\s]{2,}|_/g, ' ');
+  const lowerText = text.trim().toLowerCase();
+  return lowerText.includes('  ') || lowerText.includes('_') ? lowerText.replace(/[_ ]+/g, ' ') : lowerText;
 }
 
 /** `typeLabel` and `categoryLabel` are the row's type and category cells, or ''. */

@@ -143,6 +143,7 @@ function createProcessorTextReader(table: BankTable, descriptionIndex: number | 
 function createBankTextReader(table: BankTable, descriptionIndex: number | null): RowTextReader {
   const readTypeLabel = createTypeLabelReader(table);
   const getPayee = createPayeeExtractor();
+  const getMaskedText = memoizeByText(maskReferenceCodes);
   const [nameIndex = null] = listTextIndexes(table, ['counterparty'], descriptionIndex);
   // Credit unions put "Withdrawal" in the description and the payee in the memo.
   const detailIndexes = listTextIndexes(table, ['description', 'memo'], descriptionIndex);
@@ -156,10 +157,10 @@ function createBankTextReader(table: BankTable, descriptionIndex: number | null)
     const name = payeeIndex === null ? '' : cleanCell(getCell(cells, payeeIndex));
     const mainText = appendCells(cleanCell(getCell(cells, descriptionIndex)), cells, detailIndexes);
     const bankText = appendText(mainText, name) || typeLabel;
-    const maskedText = maskReferenceCodes(bankText);
+    const maskedText = getMaskedText(bankText);
     return {
       description: collapseWhitespace(appendCells(bankText, cells, noteIndexes)),
-      payee: getPayee(name === '' ? maskedText : maskReferenceCodes(name)),
+      payee: getPayee(name === '' ? maskedText : getMaskedText(name)),
       maskedText,
       typeLabel,
       categoryLabel: getCell(cells, categoryIndex),

@@ -40,6 +40,10 @@ const TAX = createPattern(
   '(?:dept?|department|div|division)\\.? ?(?:of )?(?:rev|tax)',
   '(?<!(?:sales|property) )\\btax ?(?:pymt|pmt|paym|ref|rfd|rfnd)|sttaxrfd|state ?of ?\\w+.{0,12}refund|(?:estimated|est|income) tax\\b(?! (?:prep|serv|soft))',
 );
+
+/** Every alternative of `TAX` contains one of these, and this test is much cheaper. */
+const TAX_HINT = /t(?:ax|reas|ps|x)|irs|rev|1040|ftb|nys|comp|dor|state/;
+
 const TAX_REFUND = /tax ?r|treas|refund|rfn?d/;
 
 const LOAN = createPattern(
@@ -103,13 +107,17 @@ const OTHER_PARTY = createPattern(
 /** Banks file these under "Transfer" whoever the other party is. */
 const PAYMENT_METHOD = /deposit|\bcheck\b|\bach\b|venmo|paypal|cash ?app/;
 
+function isTax(text: string): boolean {
+  return TAX_HINT.test(text) && TAX.test(text);
+}
+
 export function isCardPaymentCredit(text: string): boolean {
   return CARD_PAYMENT_CREDIT.test(text);
 }
 
 /** A charge on a card is a purchase, even at AIRPORT TRANSFER or CHASE CENTER, with these exceptions. */
 export function findCardChargeTransferType(text: string, type: string): TransferType | null {
-  if (TAX.test(text)) return 'tax';
+  if (isTax(text)) return 'tax';
   const allText = `${text} ${type}`;
   if (allText.includes('cash adv')) return 'cash';
   return /balance transfer|return\w* (?:payment|autopay|check)|payment (?:revers|return)/.test(allText)
@@ -157,7 +165,7 @@ export function findTransferType(
   category: string,
   isMoneyIn: boolean,
 ): TransferType | null {
-  if (TAX.test(text) && (!isMoneyIn || TAX_REFUND.test(text))) return 'tax';
+  if (isTax(text) && (!isMoneyIn || TAX_REFUND.test(text))) return 'tax';
   if (!isMoneyIn && WALLET_PURCHASE.test(text)) return null;
   if (WALLET.test(text)) return 'wallet';
   if (INVESTMENT.test(text)) return 'account';
