@@ -59,6 +59,16 @@ describe('layouts', () => {
     expect(file.rows).toMatchObject([{ description: 'ACH DEBIT · ACME' }]);
   });
 
+  test('rows with the same description keep their own memos', () => {
+    const file = parseLines(
+      `${HEADER},Memo`,
+      '03/20/2026,Withdrawal,-5.00,ACME',
+      '03/20/2026,Withdrawal,-5.00,KESTREL',
+    );
+
+    expect(file.rows.map((row) => row.description)).toEqual(['Withdrawal · ACME', 'Withdrawal · KESTREL']);
+  });
+
   test('UTF-16 is decoded', () => {
     const bytes = new Uint8Array(Buffer.from(`\ufeff${HEADER}\r\n03/20/2026,CAFÉ OLÉ,−4.50`, 'utf16le'));
 

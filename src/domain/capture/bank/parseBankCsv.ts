@@ -76,6 +76,7 @@ function createClassifier(
 
 /** A plain credit is a refund when the file has a purchase from the same payee for at least as much. */
 function markRefunds(rows: readonly BankRow[], candidates: readonly BankRow[]): void {
+  if (candidates.length === 0) return;
   const largestPurchases = new Map(candidates.map(({ payee }) => [payee, 0]));
   rows.forEach(({ kind, payee, amountCents }) => {
     if (kind === 'expense' && -amountCents > (largestPurchases.get(payee) ?? Infinity))

@@ -21,6 +21,8 @@ export function markPayoutOverlaps(rows: readonly MatchableRow[], records: reado
     recordsByKey.set(`${record.name}/${getDayNumber(record.date)}`, record);
   });
 
+  if (names.size === 0) return;
+
   rows.forEach((row) => {
     if (!names.has(row.payee) || row.entryKind === null || (!isProcessorFile && row.amountCents < 0)) return;
     for (let delay = 0; delay <= MAX_PAYOUT_DELAY_DAYS && !row.match; delay += 1) {

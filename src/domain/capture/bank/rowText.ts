@@ -5,6 +5,7 @@ import type { BankTable } from './bankTable';
 import { findRoleIndex, hasRole, listRoleIndexes, type ColumnRole } from './columnRoles';
 import { getCell } from './csvRecords';
 import { findCategoryIndex, isTextCell, isTextColumn } from './detectColumns';
+import { memoizeByCells } from './memoizeByCells';
 import { memoizeByText } from './memoizeByText';
 import { extractPayee, maskReferenceCodes } from './payees';
 import { findProcessorName, isProcessorTable } from './processors';
@@ -143,7 +144,6 @@ function createProcessorTextReader(table: BankTable, descriptionIndex: number | 
 function createBankTextReader(table: BankTable, descriptionIndex: number | null): RowTextReader {
   const readTypeLabel = createTypeLabelReader(table);
   const getPayee = createPayeeExtractor();
-  const getMaskedText = memoizeByText(maskReferenceCodes);
   const [nameIndex = null] = listTextIndexes(table, ['counterparty'], descriptionIndex);
   // Credit unions put "Withdrawal" in the description and the payee in the memo.
   const detailIndexes = listTextIndexes(table, ['description', 'memo'], descriptionIndex);
@@ -152,21 +152,23 @@ function createBankTextReader(table: BankTable, descriptionIndex: number | null)
   const [accountIndex = null] = listTextIndexes(table, ['account'], descriptionIndex);
   // Beside a description, a column called only "Name" is often the cardholder.
   const payeeIndex = getCell(table.columnNames, nameIndex) === 'name' ? null : nameIndex;
-  return (cells) => {
+  const labelIndexes = [...listRoleIndexes(table.columnNames, 'type'), categoryIndex, accountIndex];
+  const otherIndexes = [payeeIndex, ...detailIndexes, ...noteIndexes, ...labelIndexes];
+  return memoizeByCells(descriptionIndex, otherIndexes, (cells) => {
     const typeLabel = readTypeLabel(cells);
     const name = payeeIndex === null ? '' : cleanCell(getCell(cells, payeeIndex));
     const mainText = appendCells(cleanCell(getCell(cells, descriptionIndex)), cells, detailIndexes);
     const bankText = appendText(mainText, name) || typeLabel;
-    const maskedText = getMaskedText(bankText);
+    const maskedText = maskReferenceCodes(bankText);
     return {
       description: collapseWhitespace(appendCells(bankText, cells, noteIndexes)),
-      payee: getPayee(name === '' ? maskedText : getMaskedText(name)),
+      payee: getPayee(name === '' ? maskedText : maskReferenceCodes(name)),
       maskedText,
       typeLabel,
       categoryLabel: getCell(cells, categoryIndex),
       accountLabel: getCell(cells, accountIndex),
     };
-  };
+  });
 }
 
 export function createRowTextReader(table: BankTable, descriptionIndex: number | null): RowTextReader {

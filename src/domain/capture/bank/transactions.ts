@@ -2,7 +2,7 @@
 import { alignCells } from './alignCells';
 import { isBlankCell } from './amountCells';
 import { createAmountReader, type AmountFailure } from './amountReader';
-import { scoreHeader, type BankTable } from './bankTable';
+import { listSampleValues, scoreHeader, type BankTable } from './bankTable';
 import type { ColumnMapping } from './columnMapping';
 import { findRoleIndex, listRoleIndexes, normalizeColumnName } from './columnRoles';
 import { getCell, hasDateAndAmount, hasText, type CsvRecord } from './csvRecords';
@@ -57,6 +57,10 @@ export function isUnreadable({ reason }: SkippedRow): boolean {
   return reason !== 'summary' && reason !== 'failed' && reason !== 'noMoneyMoved';
 }
 
+function isOverLimit(cents: Cents): boolean {
+  return cents > MAX_AMOUNT_CENTS || cents < -MAX_AMOUNT_CENTS;
+}
+
 function isSummaryLabel(cell: string): boolean {
   const text = cell.toLowerCase();
   return (text.includes('balance') || text.includes('total')) && SUMMARY_LABEL.test(text);
@@ -79,6 +83,8 @@ function createTransactionReader(
   const readAmount = createAmountReader(table, mapping);
   const readFee = createFeeReader(table, mapping);
   const parseDate = memoizeByText((cell) => parseDateColumnCell(cell, mapping.dateOrder));
+  // Without its time a cell is a better cache key.
+  const hasTimes = listSampleValues(table, dateIndex).some((cell) => cell.includes(':'));
   const isProcessor = isProcessorTable(table);
   const isFailed = memoizeByText(
     (status) => FAILED_STATUS.test(status) || (!isProcessor && REVERSED_STATUS.test(status)),
@@ -90,7 +96,7 @@ function createTransactionReader(
 
   function readDate(cells: string[]): IsoDate | null {
     const cell = getCell(cells, dateIndex);
-    const date = parseDate(removeTime(cell));
+    const date = parseDate(hasTimes ? removeTime(cell) : cell);
     return date === null && isBlankCell(cell) ? parseDate(getCell(cells, postingDateIndex)) : date;
   }
 
@@ -114,7 +120,7 @@ function createTransactionReader(
     if (typeof amount !== 'number') return amount;
     const feeCents = readFee(cells, amount);
     if (feeCents === null) return 'invalidAmount';
-    if (Math.max(Math.abs(amount), Math.abs(feeCents)) > MAX_AMOUNT_CENTS) return 'amountOverLimit';
+    if (isOverLimit(amount) || isOverLimit(feeCents)) return 'amountOverLimit';
     if (amount === 0 && feeCents === 0) return 'noMoneyMoved';
     if (balanceImpactIndex !== null && /memo/i.test(getCell(cells, balanceImpactIndex)))
       return 'noMoneyMoved';
