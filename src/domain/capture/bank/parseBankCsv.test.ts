@@ -44,11 +44,29 @@ describe('layouts', () => {
     ['an unterminated quote in the last row', [HEADER, '03/20/2026,"ACME, INC,-1045.00']],
     ['a non-breaking space', [HEADER, '03/20/2026,"ACME,\u00a0INC",-1045.00']],
     ['a comment beyond the last column', [HEADER, '03/20/2026,"ACME, INC",-1045.00,ask Ana']],
+    ['column names in angle brackets', ['<Date>,<Payee>,<Amount>', '03/20/2026,"ACME, INC",-1045.00']],
+    ['OFX timestamps', [HEADER, '20260320120000.000[-5:EST],"ACME, INC",-1045.00']],
     ['carriage returns only', [`${HEADER}\r03/20/2026,"ACME, INC",-1045.00\r`]],
   ])('a file with %s is read', (_name, lines) => {
     expect(parseLines(...lines).rows).toMatchObject([
       { date: '2026-03-20', description: 'ACME, INC', amountCents: -104500 },
     ]);
+  });
+
+  test('an additional information column is part of the description', () => {
+    const file = parseLines(`${HEADER},Additional Info`, '03/20/2026,ACH DEBIT,-5.00,ACME');
+
+    expect(file.rows).toMatchObject([{ description: 'ACH DEBIT · ACME' }]);
+  });
+
+  test('rows with the same description keep their own memos', () => {
+    const file = parseLines(
+      `${HEADER},Memo`,
+      '03/20/2026,Withdrawal,-5.00,ACME',
+      '03/20/2026,Withdrawal,-5.00,KESTREL',
+    );
+
+    expect(file.rows.map((row) => row.description)).toEqual(['Withdrawal · ACME', 'Withdrawal · KESTREL']);
   });
 
   test('UTF-16 is decoded', () => {
@@ -82,6 +100,15 @@ describe('layouts', () => {
     );
 
     expect(listAmounts(file)).toEqual([-1000, -2000, -3000]);
+  });
+
+  test('without a header, the bank’s category is found by its content', () => {
+    const file = parseLines(
+      '03/20/2026,KESTREL WORKS OF OAKLAND,Travel,-10.00',
+      '03/21/2026,LAKESIDE WEB,Loans,-20.00',
+    );
+
+    expect(file.rows.map((row) => row.kind)).toEqual(['expense', 'transfer']);
   });
 
   test('an unreadable amount column is not replaced by an account number', () => {
@@ -155,6 +182,12 @@ describe('skipped rows', () => {
     expect(listSkips(file)).toContainEqual([4, 'otherTable']);
   });
 
+  test.each(['Insufficient Funds', 'Reversed'])('a bank’s row with the status %s is failed', (status) => {
+    expect(listSkips(parseLines(`${HEADER},Status`, `03/20/2026,ACME,-1.00,${status}`))).toEqual([
+      [2, 'failed'],
+    ]);
+  });
+
   test('an unreadable fee skips its row', () => {
     expect(listSkips(parseLines('Date,Name,Gross,Fee,Net', '03/20/2026,Ana,100.00,#REF!,97.00'))).toEqual([
       [2, 'invalidAmount'],
@@ -203,6 +236,16 @@ describe('questions', () => {
     ]);
   });
 
+  test('a type label on a few rows decides the sign', () => {
+    const file = parseLines(
+      `${HEADER},Type`,
+      '03/20/2026,STAPLES,5.00,regular',
+      '03/21/2026,KESTREL,-90.00,income',
+    );
+
+    expect(file).toMatchObject({ questions: [], rows: [{ amountCents: -500 }, { amountCents: 9000 }] });
+  });
+
   test('a given mapping answers an ambiguous question', () => {
     const bytes = encodeLines(HEADER, '03/04/2026,KESTREL WORKS,88.00');
     const mapping = { ...parseBankCsv(bytes).mapping, dateOrder: 'dayFirst', isSignReversed: true };
@@ -231,6 +274,7 @@ describe('refused files', () => {
     ['pdf', encodeLines('%PDF-1.7')],
     ['image', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0)],
     ['otherFormat', encodeLines('OFXHEADER:100')],
+    ['otherFormat', encodeLines('<?xml version="1.0"?>')],
     ['noRows', encodeLines('')],
     ['noRows', encodeLines(HEADER)],
     ['noTable', encodeLines('Dear Ana', 'Thanks')],

@@ -1,13 +1,15 @@
 // Reads each record of a table as a transaction, or gives the reason why it is not one.
 import { alignCells } from './alignCells';
-import { isBlankCell, parseAmountCell } from './amountCells';
+import { isBlankCell } from './amountCells';
 import { createAmountReader, type AmountFailure } from './amountReader';
-import { scoreHeader, type BankTable } from './bankTable';
+import { listSampleValues, scoreHeader, type BankTable } from './bankTable';
 import type { ColumnMapping } from './columnMapping';
 import { findRoleIndex, listRoleIndexes, normalizeColumnName } from './columnRoles';
 import { getCell, hasDateAndAmount, hasText, type CsvRecord } from './csvRecords';
 import { parseDateColumnCell, removeTime } from './dateCells';
+import { createFeeReader } from './feeReader';
 import { memoizeByText } from './memoizeByText';
+import { isProcessorTable } from './processors';
 import type { IsoDate } from '../../dates';
 import { MAX_AMOUNT_CENTS, type Cents } from '../../money';
 
@@ -33,13 +35,17 @@ export interface Transaction extends CsvRecord {
   date: IsoDate;
   /** Negative for money out. */
   amountCents: Cents;
+  /** Negative when charged. */
+  feeCents: Cents;
   isPending: boolean;
 }
 
 const MAX_SKIPPED_TEXT_LENGTH = 200;
 
 const FAILED_STATUS =
-  /fail|denied|declin|cancel|void|revert|reject|expired|blocked|removed|incomplete|requires.pay/i;
+  /fail|denied|declin|cancel|void|revert|reject|expired|blocked|removed|incomplete|insufficient|requires.pay/i;
+/** A processor lists the reversal as a second row, so there the original still counts. */
+const REVERSED_STATUS = /^(?:reversed|returned)$/i;
 const PENDING_STATUS = /pending|processing|uncleared|scheduled/i;
 
 // Anchored at both ends, because TOTAL WINE and NEW BALANCE are merchants.
@@ -49,6 +55,10 @@ const SUMMARY_LABEL =
 /** True for a row that may be a transaction, as opposed to a total or a failed payment. */
 export function isUnreadable({ reason }: SkippedRow): boolean {
   return reason !== 'summary' && reason !== 'failed' && reason !== 'noMoneyMoved';
+}
+
+function isOverLimit(cents: Cents): boolean {
+  return cents > MAX_AMOUNT_CENTS || cents < -MAX_AMOUNT_CENTS;
 }
 
 function isSummaryLabel(cell: string): boolean {
@@ -65,20 +75,28 @@ function createTransactionReader(
   mapping: ColumnMapping,
 ): (record: CsvRecord) => Transaction | SkipReason {
   const { columnNames, columnCount } = table;
-  const { dateIndex, descriptionIndex, feeIndex } = mapping;
+  const { dateIndex, descriptionIndex } = mapping;
   const postingDateIndex = listRoleIndexes(columnNames, 'date').find((index) => index !== dateIndex) ?? null;
   const statusIndex = findRoleIndex(columnNames, 'status');
   const currencyIndex = findRoleIndex(columnNames, 'currency');
   const balanceImpactIndex = findRoleIndex(columnNames, 'balanceImpact');
   const readAmount = createAmountReader(table, mapping);
+  const readFee = createFeeReader(table, mapping);
   const parseDate = memoizeByText((cell) => parseDateColumnCell(cell, mapping.dateOrder));
-  const isFailed = memoizeByText((status) => FAILED_STATUS.test(status));
+  // Without its time a cell is a better cache key.
+  const hasTimes = listSampleValues(table, dateIndex).some((cell) => cell.includes(':'));
+  const isProcessor = isProcessorTable(table);
+  const isFailed = memoizeByText(
+    (status) => FAILED_STATUS.test(status) || (!isProcessor && REVERSED_STATUS.test(status)),
+  );
   const isPendingStatus = memoizeByText((status) => PENDING_STATUS.test(status));
-  const isDollars = memoizeByText((currency) => /^\s*(?:usd|us ?\$|\$|us dollars?)?\s*$/i.test(currency));
+  const isDollars = memoizeByText(
+    (currency) => isBlankCell(currency) || /^\s*(?:usd|us ?\$|us dollars?)\s*$/i.test(currency),
+  );
 
   function readDate(cells: string[]): IsoDate | null {
     const cell = getCell(cells, dateIndex);
-    const date = parseDate(removeTime(cell));
+    const date = parseDate(hasTimes ? removeTime(cell) : cell);
     return date === null && isBlankCell(cell) ? parseDate(getCell(cells, postingDateIndex)) : date;
   }
 
@@ -100,17 +118,17 @@ function createTransactionReader(
     if (status !== '' && isFailed(status)) return 'failed';
     const amount = readAmount(cells);
     if (typeof amount !== 'number') return amount;
-    const feeCell = getCell(cells, feeIndex);
-    const feeCents = isBlankCell(feeCell) ? 0 : parseAmountCell(feeCell);
+    const feeCents = readFee(cells, amount);
     if (feeCents === null) return 'invalidAmount';
-    if (Math.max(Math.abs(amount), Math.abs(feeCents)) > MAX_AMOUNT_CENTS) return 'amountOverLimit';
+    if (isOverLimit(amount) || isOverLimit(feeCents)) return 'amountOverLimit';
     if (amount === 0 && feeCents === 0) return 'noMoneyMoved';
     if (balanceImpactIndex !== null && /memo/i.test(getCell(cells, balanceImpactIndex)))
       return 'noMoneyMoved';
     if (currencyIndex !== null && !isDollars(getCell(cells, currencyIndex))) return 'foreignCurrency';
     const isPending =
       status === '' ? getCell(cells, dateIndex).startsWith('PENDING') : isPendingStatus(status);
-    return { lineNumber, cells, date, amountCents: mapping.isSignReversed ? 0 - amount : amount, isPending };
+    const amountCents = mapping.isSignReversed ? 0 - amount : amount;
+    return { lineNumber, cells, date, amountCents, feeCents, isPending };
   };
 }
 
