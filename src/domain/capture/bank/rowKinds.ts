@@ -36,7 +36,8 @@ const DEPOSIT = /deposit|\bdep\b|payroll|payout|invoice|vendor|\b(?:ach|edi|ccd|
 const PAYMENT = new RegExp(
   `${PAYMENT_WORD}\\b|^payments|\\b(?:transfer|xfer)|\\bfrom (?:share|checking|sav)|^thank you\\W*$`,
 );
-const BUSINESS_PAYMENT = /pay|pym|pmt|\b(?:inc|llc|corp)\b/;
+const BUSINESS_PAYMENT =
+  /pay|pym|pmt|\b(?:inc|llc|corp|driver|spark|courier|seller|earnings|commissions?|affiliates?|creator|royalt(?:y|ies))\b/;
 
 /** Businesses that pay contractors, who may also buy from them. */
 const PLATFORM =
@@ -102,7 +103,7 @@ function classifyBankCredit(text: string, type: string, category: string): Class
   if (isPlatformName(text)) return classifyAs('income');
   if (CARD_TRANSACTION.test(allText)) return classifyAs('refund');
   if (DEPOSIT.test(text) || /ach|wire|direct dep/.test(type)) return classifyAs('income');
-  // A well-known merchant that pays a contractor does so with payment wording.
+  // A well-known merchant that pays a contractor does so with payment wording or the name of the work.
   const isStoreCredit = !BUSINESS_PAYMENT.test(allText) && findMerchant(text) !== null;
   return isStoreCredit || category.startsWith('refund') ? classifyAs('refund') : classifyAs('income', true);
 }

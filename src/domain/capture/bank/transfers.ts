@@ -54,7 +54,11 @@ const LOAN = createPattern(
 );
 
 /** A mortgage company or a lender may also be a client, so these apply only to money out. */
-const LOAN_PAYEE = createPattern(`\\b(?:mortgage|mtge?|${LENDER})\\b`);
+const LOAN_PAYEE = createPattern(
+  `\\b(?:mortgage|mtge|${LENDER})\\b`,
+  // "MTG" also abbreviates "meeting", so it must end the name.
+  `\\bmtg\\b(?![ -]+(?!${PAYMENT_WORD}|(?:ach|co|corp|inc|llc|loan|des|web|ppd)\\b|serv)[a-z])`,
+);
 const LEASE = /\blease\b/;
 
 const CASH_LABEL = /^(?:cash\W+)?atm(?:\W+cash)?(?: withdrawals?)?$/;
