@@ -28,12 +28,17 @@ export function hasNegativeCredits(table: BankTable, { debitIndex, creditIndex }
   return findUsualSign(table, creditIndex) < 0 && findUsualSign(table, debitIndex) > 0;
 }
 
-/** A marketplace leaves the gross amount blank on a fee or a payout, and fills only the net amount. */
-function createSignedReader(table: BankTable, amountIndex: number): AmountReader {
+/** A marketplace fills only the net amount of a fee or a payout. A sale's net amount is not its gross amount. */
+function createSignedReader(table: BankTable, amountIndex: number, feeIndex: number | null): AmountReader {
   const netIndex = findRoleIndex(table.columnNames, 'net');
   return (cells) => {
     const amount = readCell(getCell(cells, amountIndex));
-    return amount === 'missingAmount' ? readCell(getCell(cells, netIndex)) : amount;
+    if (amount !== 'missingAmount') return amount;
+    const net = readCell(getCell(cells, netIndex));
+    if (typeof net !== 'number') return net;
+    const feeCents = parseAmountCell(getCell(cells, feeIndex));
+    const isFeeOrPayout = feeCents ? Math.abs(feeCents) === Math.abs(net) : net <= 0;
+    return isFeeOrPayout ? net : 'missingAmount';
   };
 }
 
@@ -55,7 +60,7 @@ function createDebitCreditReader(table: BankTable, { debitIndex, creditIndex }: 
 export function createAmountReader(table: BankTable, columns: ColumnIndexes): AmountReader {
   const { amountIndex, directionIndex, descriptionIndex } = columns;
   if (amountIndex === null) return createDebitCreditReader(table, columns);
-  if (directionIndex === null) return createSignedReader(table, amountIndex);
+  if (directionIndex === null) return createSignedReader(table, amountIndex, columns.feeIndex);
 
   const getDirection = memoizeByText(getLabelDirection);
   return (cells) => {

@@ -19,7 +19,11 @@ export function createFeeReader(
   if (feeIndex === null) {
     // A marketplace splits its fees over several columns, whose sum is the net amount minus the gross amount.
     const hasSplitFees = hasRole(columnNames, 'gross') && !hasRole(columnNames, 'fee');
-    return hasSplitFees ? (cells, amountCents) => (readNet(cells) ?? amountCents) - amountCents : () => 0;
+    if (!hasSplitFees || netIndex === null || netIndex === amountIndex) return () => 0;
+    return (cells, amountCents) => {
+      const netCents = readNet(cells);
+      return netCents === null ? null : netCents - amountCents;
+    };
   }
 
   return (cells, amountCents) => {

@@ -31,6 +31,26 @@ test('a payout with placeholders for its gross amount and currency is a transfer
   expect(file.rows[1]).toMatchObject({ amountCents: -4360, kind: 'transfer' });
 });
 
+test('a sale without its gross amount is listed, and not read at its net amount', () => {
+  const file = parseLines(
+    'Date,Type,Gross,Fee,Net',
+    '03/20/2026,Sale,50.00,2.00,48.00',
+    '03/21/2026,Sale,,3.00,97.00',
+  );
+
+  expect(file.skippedRows).toMatchObject([{ lineNumber: 3, reason: 'missingAmount' }]);
+});
+
+test('a sale with split fees and an unreadable net amount is listed', () => {
+  const file = parseLines(
+    'Date,Type,Gross amount,Fixed fee,Variable fee,Net amount',
+    '03/20/2026,Order,50.00,-0.40,-6.00,43.60',
+    '03/21/2026,Order,50.00,-0.40,-6.00,#REF!',
+  );
+
+  expect(file.skippedRows).toMatchObject([{ lineNumber: 3, reason: 'invalidAmount' }]);
+});
+
 test('payouts in their own column are money out', () => {
   const file = parseLines(
     'Date,Type,Guest,Listing,Amount,Paid out',
