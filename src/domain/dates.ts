@@ -44,6 +44,20 @@ export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
   return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
 }
 
+export interface DateRange {
+  firstDate: IsoDate;
+  lastDate: IsoDate;
+}
+
+/** `items` must not be empty. */
+export function getDateRange(items: readonly { date: IsoDate }[]): DateRange {
+  const dates = items.map(({ date }) => date);
+  return {
+    firstDate: dates.reduce((earliest, date) => (date < earliest ? date : earliest)),
+    lastDate: dates.reduce((latest, date) => (date > latest ? date : latest)),
+  };
+}
+
 export function isIsoDate(text: string): boolean {
   return /^\d{4}-\d{2}-\d{2}$/.test(text) && !Number.isNaN(toLocalDate(text).getTime());
 }

@@ -59,6 +59,13 @@ const getMerchantIndex = memoizeLatest(() =>
   ),
 );
 
+export function listNamesAndAliases(): string[] {
+  return [
+    ...Object.values(merchantData.namesByCategory).flat(),
+    ...Object.values(merchantData.aliases).flat(),
+  ];
+}
+
 /** Returns every merchant name in `words`, including the ambiguous ones. */
 export function listMerchantMatches(words: readonly string[]): MerchantMatch[] {
   return listPhraseMatches(getMerchantIndex(), words);

@@ -1,7 +1,7 @@
 // Whether a year needs Schedule C, Part IV, and the text values and validation of the form that answers it.
 import * as yup from 'yup';
 
-import { getYear } from '../dates';
+import { getDateRange, getYear } from '../dates';
 import type { Books } from '../ledger/books';
 import { createTextSchema, createWholeNumberSchema, parseWholeNumber } from '../ledger/fieldSchemas';
 import { getProfile } from '../ledger/profile';
@@ -38,12 +38,9 @@ export function createVehicleUseSchema(year: number): yup.AnyObjectSchema {
 /** Without stored answers, the miles are blank and the rest is from the previous year or the first trip. */
 export function toVehicleUseFormValues(books: Books, year: number): VehicleUseFormValues {
   const storedUse = getProfile(books.profile, year).vehicleUse;
-  const firstTripDate = [...books.trips.values()].reduce(
-    (earliestDate, { date }) => (date < earliestDate ? date : earliestDate),
-    `${year + 1}-01-01`,
-  );
+  const trips = [...books.trips.values()].filter((trip) => getYear(trip.date) <= year);
   return {
-    placedInService: getYear(firstTripDate) > year ? `${year}-01-01` : firstTripDate,
+    placedInService: trips.length > 0 ? getDateRange(trips).firstDate : `${year}-01-01`,
     isAvailableOffDuty: true,
     hasAnotherVehicle: false,
     ...(storedUse ?? getProfile(books.profile, year - 1).vehicleUse),

@@ -6,9 +6,8 @@ import { Card, RowGroup } from '@/components/Card';
 import { ListRow, RowContent } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { getDateRange } from '@/domain/capture/bank/imports';
 import { isUnreadable, type SkippedRow } from '@/domain/capture/bank/transactions';
-import type { IsoDate } from '@/domain/dates';
+import { getDateRange, type IsoDate } from '@/domain/dates';
 import { formatCount, joinDetails } from '@/domain/format';
 
 import { formatDateRange, SKIP_REASON_LABELS } from './messages';

@@ -9,10 +9,9 @@ import { OptionSheet } from '@/components/OptionSheet';
 import { SectionHeader } from '@/components/Section';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SwitchRow } from '@/components/SwitchRow';
-import { getDateRange } from '@/domain/capture/bank/imports';
 import { setCategory, setEntryKind, setPayeeRule, toggleRows } from '@/domain/capture/bank/reviewEdits';
 import type { Review, ReviewRow } from '@/domain/capture/bank/reviewRows';
-import { getYear } from '@/domain/dates';
+import { getDateRange, getYear } from '@/domain/dates';
 import { formatCount } from '@/domain/format';
 import { sumBy } from '@/domain/money';
 

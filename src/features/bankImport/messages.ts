@@ -1,7 +1,6 @@
 import { MAX_BANK_FILE_BYTES, MAX_BANK_ROW_COUNT } from '@/domain/capture/bank/bankFileError';
-import type { DateRange } from '@/domain/capture/bank/imports';
 import type { SkipReason } from '@/domain/capture/bank/transactions';
-import { getYear } from '@/domain/dates';
+import { getYear, type DateRange } from '@/domain/dates';
 import { formatDate, formatInteger, formatMoney, formatMonthDay } from '@/domain/format';
 import { MAX_AMOUNT_CENTS } from '@/domain/money';
 

@@ -1,10 +1,6 @@
-import { isBlankCell, isMoneyCell, parseAmountCell } from './amountCells';
+import { isAmountCell, isBlankCell, isMoneyCell } from './amountCells';
 import type { ColumnIndexes } from './columnMapping';
 import { getCell } from './csvRecords';
-
-function isNumberCell(cell: string): boolean {
-  return parseAmountCell(cell) !== null;
-}
 
 /** True when an unquoted "1,234.56" or "12,50" became the two cells from `index`. */
 function isSplitAmount(cells: readonly string[], index: number | null): boolean {
@@ -29,8 +25,8 @@ export function alignCells(cells: string[], columnCount: number, columns: Column
   const amountCells = amountIndexes
     .map((index) => getCell(cells, index))
     .filter((cell) => !isBlankCell(cell));
-  const hasAmount = amountCells.length > 0 && amountCells.every(isNumberCell);
-  if (hasAmount && !cells.slice(columnCount).some(isNumberCell)) return cells;
+  const hasAmount = amountCells.length > 0 && amountCells.every(isAmountCell);
+  if (hasAmount && !cells.slice(columnCount).some(isAmountCell)) return cells;
 
   if (descriptionIndex === null) return null;
   const endIndex = descriptionIndex + cells.length - columnCount + 1;

@@ -39,7 +39,11 @@ export function parseAmountCell(cell: string): Cents | null {
   return NEGATIVE_MARK.test(prefix) || NEGATIVE_MARK.test(suffix) ? -magnitude || 0 : magnitude;
 }
 
+export function isAmountCell(cell: string): boolean {
+  return parseAmountCell(cell) !== null;
+}
+
 /** True for an amount that cannot be an identifier, because it has cents, a sign or a currency symbol. */
 export function isMoneyCell(cell: string): boolean {
-  return /[.,]\d|[-+−($]/.test(cell) && parseAmountCell(cell) !== null;
+  return /[.,]\d|[-+−($]/.test(cell) && isAmountCell(cell);
 }

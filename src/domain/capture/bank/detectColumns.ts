@@ -1,5 +1,5 @@
 // Finds each column by its name, verified against its content, or else by its content alone.
-import { isBlankCell, isMoneyCell, parseAmountCell } from './amountCells';
+import { isAmountCell, isBlankCell, isMoneyCell, parseAmountCell } from './amountCells';
 import { listSampleValues, type BankTable } from './bankTable';
 import type { ColumnIndexes } from './columnMapping';
 import { findRoleIndex, listRoleIndexes, type ColumnRole } from './columnRoles';
@@ -22,10 +22,6 @@ function listColumnIndexes(table: BankTable): number[] {
 
 function isMajority<Item>(items: readonly Item[], predicate: (item: Item) => boolean): boolean {
   return items.filter(predicate).length * 2 > items.length;
-}
-
-function isAmountCell(cell: string): boolean {
-  return parseAmountCell(cell) !== null;
 }
 
 function findDateIndex(table: BankTable): number | null {

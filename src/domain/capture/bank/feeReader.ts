@@ -13,13 +13,14 @@ export function createFeeReader(
   { amountIndex, feeIndex }: ColumnIndexes,
 ): FeeReader {
   const netIndex = findRoleIndex(columnNames, 'net');
+  const hasSeparateNet = netIndex !== null && netIndex !== amountIndex;
   const readNet = (cells: readonly string[]): Cents | null =>
-    netIndex === amountIndex ? null : parseAmountCell(getCell(cells, netIndex));
+    hasSeparateNet ? parseAmountCell(getCell(cells, netIndex)) : null;
 
   if (feeIndex === null) {
     // A marketplace splits its fees over several columns, whose sum is the net amount minus the gross amount.
     const hasSplitFees = hasRole(columnNames, 'gross') && !hasRole(columnNames, 'fee');
-    if (!hasSplitFees || netIndex === null || netIndex === amountIndex) return () => 0;
+    if (!hasSplitFees || !hasSeparateNet) return () => 0;
     return (cells, amountCents) => {
       const netCents = readNet(cells);
       return netCents === null ? null : netCents - amountCents;

@@ -1,7 +1,7 @@
 // Writes an approved review as drafts, and summarizes or undoes an import afterwards.
 import { computeImportHash } from './importHash';
 import type { Review, ReviewRow } from './reviewRows';
-import type { IsoDate, Timestamp } from '../../dates';
+import { getDateRange, type DateRange, type Timestamp } from '../../dates';
 import { ENTRY_COLLECTIONS, type Books } from '../../ledger/books';
 import { deleteRecord, putRecord, type Change } from '../../ledger/changes';
 import {
@@ -25,20 +25,6 @@ export interface ImportSummary {
   incompleteCount: number;
   /** The drafts whose entry is in the books. */
   confirmedCount: number;
-}
-
-export interface DateRange {
-  firstDate: IsoDate;
-  lastDate: IsoDate;
-}
-
-/** `items` must not be empty. */
-export function getDateRange(items: readonly { date: IsoDate }[]): DateRange {
-  const dates = items.map(({ date }) => date);
-  return {
-    firstDate: dates.reduce((earliest, date) => (date < earliest ? date : earliest)),
-    lastDate: dates.reduce((latest, date) => (date > latest ? date : latest)),
-  };
 }
 
 function toEntryProposal(row: ReviewRow): EntryProposal {

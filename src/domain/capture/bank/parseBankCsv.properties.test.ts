@@ -1,13 +1,10 @@
 import * as fc from 'fast-check';
 
 import { BankFileError } from './bankFileError';
-import { parseBankCsv } from './parseBankCsv';
+import { listAmounts, parseLines } from '../../../../test/bankLines';
 import { formatPlainAmount } from '../../format';
 
 const HEADER = 'Date,Description,Amount';
-
-const parseLines = (...lines) => parseBankCsv(new Uint8Array(Buffer.from(lines.join('\n'))));
-const listAmounts = (file) => file.rows.map((row) => row.amountCents);
 
 test('every purchase amount survives formatting and parsing', () => {
   fc.assert(

@@ -3,13 +3,11 @@ import path from 'node:path';
 
 import expectedRows from './fixtures/expectedRows.json';
 import { parseBankCsv } from './parseBankCsv';
+import { encodeLines, listAmounts, parseLines } from '../../../../test/bankLines';
 
 const HEADER = 'Date,Description,Amount';
 
 const readFixture = (name) => new Uint8Array(readFileSync(path.join(__dirname, 'fixtures', name)));
-const encodeLines = (...lines) => new Uint8Array(Buffer.from(lines.join('\n')));
-const parseLines = (...lines) => parseBankCsv(encodeLines(...lines));
-const listAmounts = (file) => file.rows.map((row) => row.amountCents);
 const listSkips = (file) => file.skippedRows.map(({ lineNumber, reason }) => [lineNumber, reason]);
 
 describe('layouts', () => {

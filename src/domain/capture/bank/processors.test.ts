@@ -1,6 +1,4 @@
-import { parseBankCsv } from './parseBankCsv';
-
-const parseLines = (...lines) => parseBankCsv(new Uint8Array(Buffer.from(lines.join('\n'))));
+import { parseLines } from '../../../../test/bankLines';
 
 test('a row with only a fee is one expense', () => {
   const file = parseLines(

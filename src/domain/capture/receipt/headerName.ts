@@ -84,9 +84,13 @@ function readName({ text, lines }: Row): string | undefined {
   return (hasDetail ? [lines[0]!.text] : [text, lines[0]!.text]).map(cleanName).find(isPossibleName);
 }
 
-function listCandidates(rows: readonly Row[], mentions: readonly MentionedName[]): NameCandidate[] {
+function listCandidates(
+  rows: readonly Row[],
+  headerRows: readonly Row[],
+  mentions: readonly MentionedName[],
+): NameCandidate[] {
   const medianHeight = computeMedian(rows.flatMap((row) => row.lines.map((line) => line.height)));
-  return listHeaderRows(rows).flatMap((row, rowIndex) => {
+  return headerRows.flatMap((row, rowIndex) => {
     const name = readName(row);
     if (!name) return [];
     const key = createSpellingKey(name);
@@ -178,7 +182,7 @@ export function findHeaderName(rows: readonly Row[], mentions: readonly Mentione
   const headerRows = listHeaderRows(rows);
   const contactIndex = findDetailIndex(headerRows, isContactDetail);
   const transactionIndex = findDetailIndex(headerRows, isTransactionDetail);
-  const candidates = listCandidates(rows, mentions).map((candidate, index) => ({
+  const candidates = listCandidates(rows, headerRows, mentions).map((candidate, index) => ({
     ...candidate,
     score:
       scoreText(candidate, rows) +

@@ -1,6 +1,5 @@
 // Recognizes the well-known merchants that print receipts.
-import merchantData from '../data/merchants.json';
-import { findMerchant, type Merchant } from '../merchants';
+import { findMerchant, listNamesAndAliases, type Merchant } from '../merchants';
 import { createSpellingKey, isMisspelling } from './spelling';
 import { memoizeLatest } from '../../memoize';
 
@@ -20,9 +19,7 @@ const MERCHANT_NAMES_BY_SLOGAN: readonly (readonly [RegExp, string])[] = [
 
 // Built on first use, to keep it out of the app's startup.
 const getSpellings = memoizeLatest(() =>
-  [...Object.values(merchantData.namesByCategory).flat(), ...Object.values(merchantData.aliases).flat()].map(
-    (spelling) => ({ spelling, key: createSpellingKey(spelling) }),
-  ),
+  listNamesAndAliases().map((spelling) => ({ spelling, key: createSpellingKey(spelling) })),
 );
 
 export function isThirdParty({ name, categoryId }: Merchant): boolean {

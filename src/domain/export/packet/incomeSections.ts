@@ -1,5 +1,5 @@
 import { createNumericColumn, createTextColumn, type PacketSource, type Row, type Section } from './document';
-import { formatDollars, formatInteger, formatMoney, formatYesNo, formatSignedMoney } from '../../format';
+import { formatDollars, formatInteger, formatMoney, formatSignedMoney, formatYesNo } from '../../format';
 import { sumBy } from '../../money';
 import { listK1s } from '../../tax/personalFacts';
 import { FORM_GROUP_LABELS, getReportingThreshold, type PayerTotal } from '../../yearEnd/form1099s';
